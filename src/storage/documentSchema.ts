@@ -1,0 +1,75 @@
+import { z } from 'zod/v3';
+
+import { isDateKey, type DateKey } from '@/domain/dateKey';
+import { THEME_PREFERENCES } from '@/domain/journal';
+import { isMood, type Mood } from '@/domain/mood';
+
+export const SCHEMA_VERSION = 1;
+
+/** A tuple, because Android cannot read a value over about 2 MiB and objects are 2.4 times larger. */
+export type EntryRow = [
+  date: DateKey,
+  mood: Mood,
+  note: string,
+  tagIndexes: number[],
+  createdAt: number,
+  updatedAt: number,
+];
+
+function isEntryRow(row: unknown): row is EntryRow {
+  return (
+    Array.isArray(row) &&
+    row.length === 6 &&
+    isDateKey(row[0]) &&
+    isMood(row[1]) &&
+    typeof row[2] === 'string' &&
+    Array.isArray(row[3]) &&
+    Number.isFinite(row[4]) &&
+    Number.isFinite(row[5])
+  );
+}
+
+function hasValidTagIndexes(tagIndexes: readonly number[], tagCount: number): boolean {
+  return tagIndexes.every(
+    (tagIndex, position) =>
+      Number.isInteger(tagIndex) &&
+      tagIndex >= 0 &&
+      tagIndex < tagCount &&
+      tagIndexes.indexOf(tagIndex) === position,
+  );
+}
+
+function areRowsValid(rows: readonly unknown[], tagCount: number): boolean {
+  let previousDate = '';
+  for (const row of rows) {
+    if (!isEntryRow(row) || row[0] <= previousDate || !hasValidTagIndexes(row[3], tagCount)) {
+      return false;
+    }
+    previousDate = row[0];
+  }
+  return true;
+}
+
+const tagSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  isPreset: z.boolean(),
+  createdAt: z.number().finite(),
+});
+
+/**
+ * Checks structure only, never editing limits, so a changed limit cannot lock a journal. Rows use a
+ * plain predicate because a per-field schema is more than ten times slower.
+ */
+export const documentSchema = z
+  .object({
+    schemaVersion: z.literal(SCHEMA_VERSION),
+    entries: z.custom<EntryRow[]>(Array.isArray),
+    tags: z
+      .array(tagSchema)
+      .refine((tags) => new Set(tags.map(({ id }) => id)).size === tags.length),
+    settings: z.object({ theme: z.enum(THEME_PREFERENCES) }),
+  })
+  .refine(({ entries, tags }) => areRowsValid(entries, tags.length));
+
+export type JournalDocument = z.infer<typeof documentSchema>;
