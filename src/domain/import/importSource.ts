@@ -15,7 +15,7 @@ export const IMPORT_FORMAT_NAMES = {
 
 export type ImportFormat = keyof typeof IMPORT_FORMAT_NAMES;
 
-export const UNKNOWN_MOOD_NAME_LIMIT = 100;
+const UNKNOWN_MOOD_NAME_LIMIT = 100;
 
 /** What every parser yields for one check-in. */
 export interface ImportRecord {

@@ -15,3 +15,9 @@ export function toArray(value: unknown): readonly unknown[] {
 export function toText(value: unknown): string {
   return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
 }
+
+/** Accepts a number in quotes. Returns NaN for any other value, including null and ''. */
+export function toNumber(value: unknown): number {
+  const text = toText(value).trim();
+  return text === '' ? NaN : Number(text);
+}

@@ -1,5 +1,5 @@
 import type { DateKey } from '../dateKey';
-import type { Entry, Journal } from '../journal';
+import type { Entry, Journal, Tag } from '../journal';
 import { countEntriesByTag } from '../tags';
 import type { SkippedRow } from './importErrors';
 import {
@@ -69,6 +69,19 @@ function mapTagIds(entry: Entry, idByIncomingId: ReadonlyMap<string, string>): s
   return tagIds;
 }
 
+/** Keeps the tags of the imported days, and a backup's presets and unused tags. */
+function selectImportedTags(
+  source: ImportSource,
+  incomingTags: readonly Tag[],
+  usageCountById: ReadonlyMap<string, number>,
+): Tag[] {
+  if (source.format !== 'backup') return incomingTags.filter(({ id }) => usageCountById.has(id));
+  const backupUsageCountById = countEntriesByTag(source.journal.entries);
+  return incomingTags.filter(
+    ({ id, isPreset }) => usageCountById.has(id) || isPreset || !backupUsageCountById.has(id),
+  );
+}
+
 function getDateRange(entries: readonly Entry[]): ImportPreview['dateRange'] {
   const firstEntry = entries[0];
   const lastEntry = entries[entries.length - 1];
@@ -96,12 +109,7 @@ export function planImport(
   const addedEntries = incoming.entries.filter((entry) => !entryByDate.has(entry.date));
   const importedEntries = replaceExistingDays ? incoming.entries : addedEntries;
   const usageCountById = countEntriesByTag(importedEntries);
-  // A backup also restores its presets and the tags that none of its entries use.
-  const backupUsageCountById = isBackup ? countEntriesByTag(incoming.entries) : null;
-  const importedTags = incoming.tags.filter(
-    ({ id, isPreset }) =>
-      usageCountById.has(id) || isPreset || backupUsageCountById?.has(id) === false,
-  );
+  const importedTags = selectImportedTags(source, incoming.tags, usageCountById);
   const { tags, newTags, omittedTags, idByIncomingId } = mergeTags(
     journal.tags,
     importedTags,

@@ -55,7 +55,8 @@ export function parseDaylio(table: CsvTable): SourceResult {
   function getDateText(cells: readonly string[]): string {
     if (fullDateIndex !== -1) return getCell(cells, fullDateIndex);
     const date = getCell(cells, dateIndex);
-    return date === '' || hasFullYear(date) ? date : `${date} ${getCell(cells, yearIndex)}`;
+    const year = Number(getCell(cells, yearIndex));
+    return date === '' || hasFullYear(date) ? date : `${date} ${year}`;
   }
 
   const rows = parseRows(table, (cells, rowNumber) => {

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Mood } from '../../mood';
 import { createRecordSource, type ParsedRow, type SourceResult } from '../importSource';
-import { toArray, toObject, toText, type JsonObject } from '../jsonValues';
+import { toArray, toNumber, toObject, toText, type JsonObject } from '../jsonValues';
 
 /** Indexed by the rating on the scale where 0 is best and 10 is worst. */
 const MOOD_BY_RATING: readonly Mood[] = [5, 5, 4, 4, 3, 3, 2, 2, 1, 1, 1];
@@ -11,20 +11,16 @@ export function isMoodinatorItem(item: JsonObject): boolean {
   return 'timestamp' in item && 'mood' in item;
 }
 
-function toMood({ mood: rating, moodScale }: JsonObject): Mood | undefined {
-  if (typeof rating !== 'number') return undefined;
+function toMood({ mood, moodScale }: JsonObject): Mood | undefined {
+  const rating = toNumber(mood);
   return MOOD_BY_RATING[toObject(moodScale).lowerIsBetter === false ? 10 - rating : rating];
 }
 
 function parseItem(item: JsonObject, rowNumber: number): ParsedRow {
-  const { timestamp, utcOffsetMinutes } = item;
-  if (!timestamp) return { rowNumber, reason: 'missingDate' };
-  if (typeof timestamp !== 'number') return { rowNumber, reason: 'invalidDate' };
+  const timestamp = toNumber(item.timestamp ?? 0);
+  if (timestamp === 0) return { rowNumber, reason: 'missingDate' };
 
-  const offsetMinutes =
-    typeof utcOffsetMinutes === 'number'
-      ? utcOffsetMinutes
-      : new Date(timestamp).getTimezoneOffset();
+  const offsetMinutes = toNumber(item.utcOffsetMinutes ?? new Date(timestamp).getTimezoneOffset());
   const localTime = new Date(timestamp - offsetMinutes * millisecondsInMinute);
   if (Number.isNaN(localTime.getTime())) return { rowNumber, reason: 'invalidDate' };
 

@@ -1,6 +1,6 @@
 import { isMood } from '../../mood';
 import { createRecordSource, type ParsedRow, type SourceResult } from '../importSource';
-import { toArray, toObject, toText, type JsonObject } from '../jsonValues';
+import { toArray, toNumber, toObject, toText, type JsonObject } from '../jsonValues';
 
 export function isPixelsItem(item: JsonObject): boolean {
   return 'date' in item && ('scores' in item || 'mood' in item);
@@ -11,7 +11,9 @@ function parseItem(item: JsonObject, rowNumber: number): ParsedRow[] {
   const type = toText(item.type).trim().toLowerCase();
   if (type !== '' && type !== 'mood') return [{ rowNumber, reason: 'notMoodEntry' }];
 
-  const scores = toArray(item.scores ?? [item.mood]).filter((score) => score != null);
+  const scores = toArray(item.scores ?? [item.mood])
+    .filter((score) => score != null)
+    .map(toNumber);
   if (scores.length === 0) return [{ rowNumber, reason: 'missingMood' }];
   if (!scores.every(isMood)) return [{ rowNumber, reason: 'invalidMoodNumber' }];
 
