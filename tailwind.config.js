@@ -1,4 +1,4 @@
-const { fontFamilies, layout, palettes, radii, textStyles } = require('./src/theme/tokens');
+const { fontFamilies, palettes, radii, textStyles } = require('./src/theme/tokens');
 
 function mapValues(record, transform) {
   return Object.fromEntries(
@@ -24,7 +24,8 @@ module.exports = {
     extend: {
       fontFamily: fontFamilies,
       borderRadius: mapValues(radii, (radius) => `${radius}px`),
-      maxWidth: { content: `${layout.contentMaxWidth}px` },
+      // No line height: iOS draws the text of a single-line input off center with one.
+      fontSize: { input: `${textStyles.body.size}px` },
     },
   },
   plugins: [

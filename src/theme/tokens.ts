@@ -11,6 +11,7 @@ const lightPalette = {
   primarySoft: '#E6EEE4',
   danger: '#A83E30',
   dangerSoft: '#FBE9E5',
+  neutralBar: '#B9BAAE',
   scrim: '#00000075',
   mood1: '#E57366',
   mood2: '#F2A765',
@@ -37,6 +38,7 @@ const darkPalette: Palette = {
   primarySoft: '#233127',
   danger: '#F0AC9F',
   dangerSoft: '#3A211D',
+  neutralBar: '#4B554D',
   scrim: '#000000A6',
   mood1: '#D66B60',
   mood2: '#D8935A',
@@ -78,7 +80,10 @@ export type TextVariant = keyof typeof textStyles;
 
 export const radii = { card: 24, row: 20, input: 16, cell: 14 };
 
-export const layout = { contentMaxWidth: 560 };
+export const layout = { screenPadding: 16, contentMaxWidth: 560, tabBarHeight: 60 };
 
 /** Milliseconds. */
 export const durations = { short: 140, medium: 220, long: 340 };
+
+/** The circle behind Today's header: `primary` while idle, then the chosen mood's color. */
+export const headerCircleOpacity = { idle: 0.08, tinted: 0.2 };

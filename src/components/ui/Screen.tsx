@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useContentPadding } from './useContentPadding';
+
+export function Screen({ children }: PropsWithChildren): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 overflow-hidden bg-background" style={{ paddingTop: top }}>
+      {children}
+    </View>
+  );
+}
+
+export function ScrollContent({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-5"
+      contentContainerStyle={useContentPadding()}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Holds a screen's main action below its scrolling content, within thumb reach. */
+export function ActionDock({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View className="gap-2 pt-2" style={useContentPadding()}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useRef, type ReactElement } from 'react';
+import { Pressable, type PressableProps, type View } from 'react-native';
+
+import { recordPressedView } from './screenReader';
+
+interface TouchableProps extends Omit<PressableProps, 'onPress'> {
+  /** The name that a screen reader speaks. */
+  label: string;
+  onPress: () => void;
+}
+
+/** The base of every control: it has a name, a role and a pressed state. */
+export function Touchable({
+  label,
+  onPress,
+  role = 'button',
+  className = '',
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const viewRef = useRef<View>(null);
+
+  return (
+    <Pressable
+      ref={viewRef}
+      role={role}
+      aria-label={label}
+      className={`active:opacity-60 ${className}`}
+      onPress={() => {
+        recordPressedView(viewRef.current);
+        onPress();
+      }}
+      {...pressableProps}
+    />
+  );
+}
