@@ -43,6 +43,10 @@ export function toDayNumber(date: DateKey): number {
   return Date.parse(date) / millisecondsInDay;
 }
 
+export function getWeekday(date: DateKey): Weekday {
+  return new Date(date).getUTCDay() as Weekday;
+}
+
 export function shiftDate(date: DateKey, dayCount: number): DateKey {
   return toDateKey(addDays(toUtcDate(date), dayCount));
 }

@@ -1,8 +1,14 @@
 import { addMonths } from 'date-fns/addMonths';
-import { getDay } from 'date-fns/getDay';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { DAYS_PER_WEEK, toDateKey, toUtcDate, type DateKey, type Weekday } from './dateKey';
+import {
+  DAYS_PER_WEEK,
+  getWeekday,
+  toDateKey,
+  toUtcDate,
+  type DateKey,
+  type Weekday,
+} from './dateKey';
 
 /** A calendar month as `YYYY-MM`. String order is date order. */
 export type MonthKey = string;
@@ -35,9 +41,9 @@ export function listWeekdays(firstWeekday: Weekday): Weekday[] {
 }
 
 export function buildMonthGrid(month: MonthKey, firstWeekday: Weekday): MonthGrid {
-  const firstDay = toUtcDate(getFirstDate(month));
-  const dayCount = getDaysInMonth(firstDay);
-  const leadingCellCount = (getDay(firstDay) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const firstDate = getFirstDate(month);
+  const dayCount = getDaysInMonth(toUtcDate(firstDate));
+  const leadingCellCount = (getWeekday(firstDate) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const weekCount = Math.ceil((leadingCellCount + dayCount) / DAYS_PER_WEEK);
 
   return Array.from({ length: weekCount }, (_, weekIndex) =>
@@ -46,4 +52,12 @@ export function buildMonthGrid(month: MonthKey, firstWeekday: Weekday): MonthGri
       return day >= 1 && day <= dayCount ? `${month}-${String(day).padStart(2, '0')}` : null;
     }),
   );
+}
+
+export function getYear(dateOrMonth: string): number {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
+export function listMonthsOfYear(year: number): MonthKey[] {
+  return Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
 }

@@ -8,9 +8,9 @@ export const CUSTOM_TAG_LIMIT = 30;
 
 export type TagNameError = 'empty' | 'tooLong' | 'duplicate';
 
-const nameCollator = new Intl.Collator();
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-export function compareTagNames(first: Tag, second: Tag): number {
+export function compareTagNames(first: Pick<Tag, 'name'>, second: Pick<Tag, 'name'>): number {
   return nameCollator.compare(first.name, second.name);
 }
 

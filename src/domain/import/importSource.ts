@@ -43,7 +43,7 @@ export interface UnknownMood {
   readonly rowCount: number;
 }
 
-export interface DateOrderQuestion extends Readonly<Record<DateOrder, DateKey>> {
+export interface AmbiguousDate extends Readonly<Record<DateOrder, DateKey>> {
   /** A date as written in the file, which reads as `dayFirst` or as `monthFirst`. */
   readonly example: string;
 }
@@ -51,7 +51,7 @@ export interface DateOrderQuestion extends Readonly<Record<DateOrder, DateKey>> 
 export interface ImportQuestions {
   /** The most frequent name first. */
   readonly unknownMoods: readonly UnknownMood[];
-  readonly dateOrder: DateOrderQuestion | null;
+  readonly dateOrder: AmbiguousDate | null;
 }
 
 export interface ImportAnswers {
@@ -97,7 +97,7 @@ function detectDateOrder(records: readonly DatedRecord[]): DateOrder | null {
   return fitsDayFirst ? 'dayFirst' : 'monthFirst';
 }
 
-function findDateOrderQuestion(records: readonly DatedRecord[]): DateOrderQuestion | null {
+function findAmbiguousDate(records: readonly DatedRecord[]): AmbiguousDate | null {
   for (const { record, readings } of records) {
     const { dayFirst, monthFirst } = readings;
     if (dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst) {
@@ -152,7 +152,7 @@ export function createRecordSource(
     unknownMoods: [...unknownMoodByKey.values()].sort(
       (first, second) => second.rowCount - first.rowCount,
     ),
-    dateOrder: detectedDateOrder === null ? findDateOrderQuestion(records) : null,
+    dateOrder: detectedDateOrder === null ? findAmbiguousDate(records) : null,
   };
   return {
     status: 'read',

@@ -17,3 +17,8 @@ export function getNearestMood(average: number): Mood {
 export function formatAverage(average: number): string {
   return average.toFixed(1);
 }
+
+/** Returns "+2.0", "-0.7" or "0.0". */
+export function formatDifference(difference: number): string {
+  return `${difference > 0 ? '+' : ''}${difference.toFixed(1)}`;
+}
