@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DateKey } from '@/domain/dateKey';
 import { deleteAllEntries, deleteEntry, saveEntry, type EntryInput } from '@/domain/entries';
+import type { ImportAnswers, ImportSource } from '@/domain/import/importSource';
+import { planImport, type ImportOptions } from '@/domain/import/planImport';
 import { setTheme, type Journal, type ThemePreference } from '@/domain/journal';
 import { createTag, deleteTag, renameTag } from '@/domain/tags';
 import type { Clock } from '@/services/clock';
@@ -16,6 +18,11 @@ export interface JournalActions {
   renameTag: (tagId: string, name: string) => Promise<WriteStatus>;
   deleteTag: (tagId: string) => Promise<WriteStatus>;
   setTheme: (theme: ThemePreference) => Promise<WriteStatus>;
+  importSource: (
+    source: ImportSource,
+    answers: ImportAnswers,
+    options: ImportOptions,
+  ) => Promise<WriteStatus>;
 }
 
 export type JournalStore = StoreApi<{ journal: Journal; actions: JournalActions }>;
@@ -32,10 +39,12 @@ export function createJournalStore(
      * The only write path. Each change is computed from the last committed journal, and the store
      * is updated only after storage has accepted it.
      */
-    function enqueueChange(applyChange: (journal: Journal) => Journal): Promise<WriteStatus> {
+    function enqueueChange(
+      applyChange: (journal: Journal) => Journal | Promise<Journal>,
+    ): Promise<WriteStatus> {
       lastWrite = lastWrite
         .then(async () => {
-          const journal = applyChange(get().journal);
+          const journal = await applyChange(get().journal);
           const status = await repository.saveJournal(journal);
           if (status === 'saved') set({ journal });
           return status;
@@ -50,12 +59,18 @@ export function createJournalStore(
         saveEntry: (input) =>
           enqueueChange((journal) => saveEntry(journal, input, clock.getTimestamp())),
         deleteEntry: (date) => enqueueChange((journal) => deleteEntry(journal, date)),
-        deleteAllEntries: () => enqueueChange(deleteAllEntries),
+        deleteAllEntries: () =>
+          enqueueChange(async (journal) => {
+            await repository.deleteSetAsideFiles();
+            return deleteAllEntries(journal);
+          }),
         createTag: (tagId, name) =>
           enqueueChange((journal) => createTag(journal, tagId, name, clock.getTimestamp())),
         renameTag: (tagId, name) => enqueueChange((journal) => renameTag(journal, tagId, name)),
         deleteTag: (tagId) => enqueueChange((journal) => deleteTag(journal, tagId)),
         setTheme: (theme) => enqueueChange((journal) => setTheme(journal, theme)),
+        importSource: (source, answers, options) =>
+          enqueueChange((journal) => planImport(journal, source, answers, options).journal),
       },
     };
   });

@@ -4,8 +4,6 @@ import { isDateKey, type DateKey } from '@/domain/dateKey';
 import { THEME_PREFERENCES } from '@/domain/journal';
 import { isMood, type Mood } from '@/domain/mood';
 
-export const SCHEMA_VERSION = 1;
-
 /** A tuple, because Android cannot read a value over about 2 MiB and objects are 2.4 times larger. */
 export type EntryRow = [
   date: DateKey,
@@ -63,7 +61,7 @@ const tagSchema = z.object({
  */
 export const documentSchema = z
   .object({
-    schemaVersion: z.literal(SCHEMA_VERSION),
+    schemaVersion: z.number(),
     entries: z.custom<EntryRow[]>(Array.isArray),
     tags: z
       .array(tagSchema)

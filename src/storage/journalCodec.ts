@@ -2,12 +2,13 @@ import { z } from 'zod/v3';
 
 import type { Journal } from '@/domain/journal';
 
-import { documentSchema, SCHEMA_VERSION, type JournalDocument } from './documentSchema';
+import { documentSchema, type JournalDocument } from './documentSchema';
+import { migrateDocument, MIGRATIONS, SCHEMA_VERSION } from './migrations';
 
 export type DecodeResult =
   { status: 'valid'; journal: Journal } | { status: 'invalid' } | { status: 'newerVersion' };
 
-const versionSchema = z.object({ schemaVersion: z.number().int().positive() });
+const versionSchema = z.object({ schemaVersion: z.number().int().positive() }).passthrough();
 
 export function encodeJournal({ entries, tags, settings }: Journal): string {
   const tagIndexById = new Map(tags.map((tag, index) => [tag.id, index]));
@@ -52,12 +53,11 @@ function toJournal({ entries, tags, settings }: JournalDocument): Journal {
 }
 
 /** Never throws. Parser and schema errors are discarded because they can quote the journal. */
-export function decodeJournal(text: string): DecodeResult {
+export function decodeJournal(text: string, migrations = MIGRATIONS): DecodeResult {
   try {
-    const value: unknown = JSON.parse(text);
-    if (versionSchema.parse(value).schemaVersion > SCHEMA_VERSION)
-      return { status: 'newerVersion' };
-    return { status: 'valid', journal: toJournal(documentSchema.parse(value)) };
+    const storedDocument = migrateDocument(versionSchema.parse(JSON.parse(text)), migrations);
+    if (storedDocument === null) return { status: 'newerVersion' };
+    return { status: 'valid', journal: toJournal(documentSchema.parse(storedDocument)) };
   } catch {
     return { status: 'invalid' };
   }

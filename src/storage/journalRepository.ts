@@ -1,42 +1,114 @@
 import { createJournal, type Journal } from '@/domain/journal';
 import type { AppServices } from '@/services/appServices';
 
-import { decodeJournal, encodeJournal } from './journalCodec';
+import { decodeJournal, encodeJournal, type DecodeResult } from './journalCodec';
+import { createRecoveryCopyWriter } from './recoveryCopyWriter';
+import { fitsSizeLimit } from './sizeLimit';
 
 export const JOURNAL_KEY = 'dayhue.journal';
 
-export type LoadResult = { status: 'loaded'; journal: Journal } | { status: 'failed' };
+export type LoadResult =
+  | { status: 'opened' | 'created' | 'restored'; journal: Journal }
+  | { status: 'needsRecovery'; recoveryCopy: Journal | null }
+  | { status: 'newerVersion' };
 
-export type WriteStatus = 'saved' | 'failed';
+export type WriteStatus = 'saved' | 'failed' | 'tooLarge';
 
 export interface JournalRepository {
+  /** Never rejects, and writes nothing unless the result has a journal. */
   loadJournal: () => Promise<LoadResult>;
   saveJournal: (journal: Journal) => Promise<WriteStatus>;
+  /** Saves the user's choice after `needsRecovery`, first setting aside the texts that it replaces. */
+  replaceJournal: (journal: Journal) => Promise<WriteStatus>;
+  deleteSetAsideFiles: () => Promise<void>;
 }
 
-export function createJournalRepository({ storage, clock }: AppServices): JournalRepository {
+type ReadResult = (DecodeResult & { text: string }) | { status: 'absent' | 'unreadable' };
+
+async function readDocument(readText: () => Promise<string | null>): Promise<ReadResult> {
+  try {
+    const text = await readText();
+    return text === null ? { status: 'absent' } : { ...decodeJournal(text), text };
+  } catch {
+    return { status: 'unreadable' };
+  }
+}
+
+export function createJournalRepository({
+  storage,
+  recoveryFiles,
+  clock,
+}: Pick<AppServices, 'storage' | 'recoveryFiles' | 'clock'>): JournalRepository {
+  const scheduleCopyWrite = createRecoveryCopyWriter(recoveryFiles);
+  const textsToSetAside = new Set<string>();
+  let storedText = '';
+  // On iOS a failed read rejects once and then returns null, so null no longer proves absence.
+  let hasLoadFailed = false;
+
   async function saveJournal(journal: Journal): Promise<WriteStatus> {
+    const text = encodeJournal(journal);
+    if (!fitsSizeLimit(text, storedText)) return 'tooLarge';
+
     try {
-      await storage.setItem(JOURNAL_KEY, encodeJournal(journal));
-      return 'saved';
+      await storage.setItem(JOURNAL_KEY, text);
     } catch {
       return 'failed';
     }
+    storedText = text;
+    scheduleCopyWrite(text);
+    return 'saved';
+  }
+
+  async function loadFromRecoveryCopy(stored: ReadResult): Promise<LoadResult> {
+    const copy = await readDocument(recoveryFiles.readCopy);
+    if (copy.status === 'newerVersion') return { status: 'newerVersion' };
+
+    if (stored.status === 'absent' && copy.status === 'valid') {
+      // After a failed read the stored value may still exist, and be newer than the copy.
+      if (!hasLoadFailed) await saveJournal(copy.journal);
+      return { status: 'restored', journal: copy.journal };
+    }
+
+    if (stored.status === 'absent' && copy.status === 'absent' && !hasLoadFailed) {
+      const journal = createJournal(clock.getTimestamp());
+      await saveJournal(journal);
+      return { status: 'created', journal };
+    }
+
+    hasLoadFailed = true;
+    if ('text' in stored) textsToSetAside.add(stored.text);
+    if ('text' in copy) textsToSetAside.add(copy.text);
+    return { status: 'needsRecovery', recoveryCopy: copy.status === 'valid' ? copy.journal : null };
   }
 
   async function loadJournal(): Promise<LoadResult> {
-    const text = await storage.getItem(JOURNAL_KEY).catch(() => undefined);
-    if (text === undefined) return { status: 'failed' };
-    if (text === null) {
-      const journal = createJournal(clock.getTimestamp());
-      await saveJournal(journal);
-      return { status: 'loaded', journal };
-    }
-    const result = decodeJournal(text);
-    return result.status === 'valid'
-      ? { status: 'loaded', journal: result.journal }
-      : { status: 'failed' };
+    const stored = await readDocument(() => storage.getItem(JOURNAL_KEY));
+    if (stored.status === 'newerVersion') return { status: 'newerVersion' };
+    if (stored.status !== 'valid') return loadFromRecoveryCopy(stored);
+
+    storedText = stored.text;
+    // Repairs a copy that the last run failed to write.
+    scheduleCopyWrite(stored.text);
+    return { status: 'opened', journal: stored.journal };
   }
 
-  return { loadJournal, saveJournal };
+  async function replaceJournal(journal: Journal): Promise<WriteStatus> {
+    textsToSetAside.delete(encodeJournal(journal));
+    try {
+      for (const text of textsToSetAside) {
+        await recoveryFiles.writeSetAsideFile(text);
+        textsToSetAside.delete(text);
+      }
+    } catch {
+      return 'failed';
+    }
+    return saveJournal(journal);
+  }
+
+  return {
+    loadJournal,
+    saveJournal,
+    replaceJournal,
+    deleteSetAsideFiles: recoveryFiles.deleteSetAsideFiles,
+  };
 }
