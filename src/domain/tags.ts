@@ -10,8 +10,8 @@ export type TagNameError = 'empty' | 'tooLong' | 'duplicate';
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-export function compareTagNames(first: Pick<Tag, 'name'>, second: Pick<Tag, 'name'>): number {
-  return nameCollator.compare(first.name, second.name);
+export function compareTagNames(first: string, second: string): number {
+  return nameCollator.compare(first, second);
 }
 
 export function normalizeTagName(name: string): string {
@@ -55,7 +55,10 @@ export function canCreateTag(tags: readonly Tag[]): boolean {
 
 /** Returns the presets in their stored order, then the custom tags A to Z. */
 export function sortTags(tags: readonly Tag[]): Tag[] {
-  return [...tags.filter((tag) => tag.isPreset), ...getCustomTags(tags).sort(compareTagNames)];
+  const customTags = getCustomTags(tags).sort((first, second) =>
+    compareTagNames(first.name, second.name),
+  );
+  return [...tags.filter((tag) => tag.isPreset), ...customTags];
 }
 
 /** Returns the number of entries per tag ID. An unused tag has no key. */
@@ -87,6 +90,8 @@ export function createTag(
   if (!canCreateTag(journal.tags)) {
     throw new Error(`The journal already has ${CUSTOM_TAG_LIMIT} custom tags`);
   }
+  if (journal.tags.some((tag) => tag.id === tagId))
+    throw new Error(`tagId ${tagId} is already in use`);
   assertValidName(journal, tagId, name);
   const tag: Tag = {
     id: tagId,

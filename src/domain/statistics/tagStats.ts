@@ -34,7 +34,7 @@ export function rankTagStats(tagStats: readonly TagStat[]): TagStat[] {
       (first, second) =>
         second.diff - first.diff ||
         second.withCount - first.withCount ||
-        compareTagNames(first, second),
+        compareTagNames(first.name, second.name),
     );
 }
 

@@ -32,6 +32,7 @@ export function PeriodPager({
   }
 
   const swipeGesture = Gesture.Pan()
+    .withTestId(`${unit}-swipe`)
     .runOnJS(true)
     .activeOffsetX([-16, 16])
     .failOffsetY([-12, 12])

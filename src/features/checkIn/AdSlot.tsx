@@ -30,7 +30,9 @@ export function AdSlot({ adBanner }: { adBanner: AdBanner }): ReactElement | nul
   return (
     <ServicesContext value={null}>
       <JournalContext value={null}>
-        <View className="mt-auto items-center">{banner}</View>
+        <View testID="ad-slot" className="mt-auto items-center">
+          {banner}
+        </View>
       </JournalContext>
     </ServicesContext>
   );

@@ -6,7 +6,7 @@ import {
   type SkipReason,
 } from '@/domain/import/importErrors';
 import type { ImportPreview } from '@/domain/import/planImport';
-import { CUSTOM_TAG_LIMIT, TAG_NAME_MAX_LENGTH } from '@/domain/tags';
+import { compareTagNames, CUSTOM_TAG_LIMIT, TAG_NAME_MAX_LENGTH } from '@/domain/tags';
 import { formatCount, formatInteger } from '@/domain/text';
 
 /** Bounds the length of one text view, whatever the file holds. */
@@ -51,7 +51,13 @@ export function listPreviewNotices(preview: ImportPreview): PreviewNotice[] {
   const { newTagNames, omittedTagNames, skippedRows, unusedColumnNames } = preview;
 
   return [
-    createNotice('pricetag-outline', newTagNames.length, 'tag', 'added', formatList(newTagNames)),
+    createNotice(
+      'pricetag-outline',
+      newTagNames.length,
+      'tag',
+      'added',
+      formatList([...newTagNames].sort(compareTagNames)),
+    ),
     createNotice(
       'git-merge-outline',
       preview.mergedDayCount,

@@ -1,0 +1,283 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  advanceTime,
+  enterText,
+  getButton,
+  getChip,
+  getField,
+  getRadio,
+  openSettings,
+  openTab,
+  pressButtons,
+  pressChip,
+  pressRadio,
+  renderApp,
+  restartApp,
+  saveMood,
+} from '../support/app';
+import {
+  buildEntry,
+  buildJournal,
+  buildNumberedTags,
+  buildTag,
+  TIMESTAMP,
+} from '../support/builders';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
+const loggedJournal = buildJournal({
+  entries: [buildEntry({ mood: 4, note: 'Long walk', tagIds: ['preset-food'] })],
+});
+
+describe('saving', () => {
+  test('opens pre-filled after a restart', async () => {
+    const services = await renderApp();
+    enterText('Note', '  Long walk ');
+    await pressChip('Food');
+    await saveMood('Good');
+
+    await restartApp(services);
+
+    expect(getRadio('Good')).toBeChecked();
+    expect(getField('Note')).toHaveDisplayValue('Long walk');
+    expect(getChip('Food')).toBeChecked();
+    expect(getButton('Update')).toBeEnabled();
+  });
+
+  test('an update changes updatedAt and keeps createdAt', async () => {
+    const { clock, storage } = await renderApp({ journal: loggedJournal });
+    clock.timestamp += 5000;
+
+    await pressButtons('Update');
+
+    expect(storage.journal.entries).toMatchObject([
+      { createdAt: TIMESTAMP, updatedAt: TIMESTAMP + 5000 },
+    ]);
+  });
+
+  test('a failed write shows the error and keeps the input', async () => {
+    const { storage } = await renderApp();
+    storage.isRejectingWrites = true;
+
+    enterText('Note', 'Long walk');
+    await saveMood('Good');
+
+    expect(screen.getByText("Couldn't save. Try again.")).toBeOnTheScreen();
+    expect(getField('Note')).toHaveDisplayValue('Long walk');
+    expect(getRadio('Good')).toBeChecked();
+  });
+
+  test('a retry after a failed write saves and clears the error', async () => {
+    const { storage } = await renderApp();
+    storage.isRejectingWrites = true;
+    await saveMood('Good');
+    storage.isRejectingWrites = false;
+
+    await pressButtons('Save');
+
+    expect(storage.journal.entries).toHaveLength(1);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test.each([
+    ['before the write ends', 0],
+    ['after the write ends', 100],
+  ])('a second tap %s does not write again', async (_, delay) => {
+    const { storage } = await renderApp({ journal: buildJournal() });
+    await pressRadio('Good');
+
+    fireEvent.press(getButton('Save'));
+    if (delay > 0) await advanceTime(delay);
+    fireEvent.press(getButton(/^(Save|Update)$/));
+    await advanceTime(100);
+
+    expect(storage.writeCount).toBe(1);
+  });
+});
+
+describe('feedback', () => {
+  beforeEach(() => jest.clearAllMocks());
+
+  test('choosing a face gives a selection haptic', async () => {
+    await renderApp();
+    await pressRadio('Good');
+    expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('saving gives a success haptic', async () => {
+    await renderApp();
+    await saveMood('Good');
+    expect(Haptics.notificationAsync).toHaveBeenCalledWith(
+      Haptics.NotificationFeedbackType.Success,
+    );
+  });
+
+  test.each([
+    ['Saved', false],
+    ["Couldn't save. Try again.", true],
+  ])('a screen reader announces "%s"', async (message, isRejectingWrites) => {
+    const { storage } = await renderApp();
+    storage.isRejectingWrites = isRejectingWrites;
+
+    await saveMood('Good');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message);
+  });
+});
+
+describe('the note', () => {
+  test('counts a joined emoji as one character and keeps it whole', async () => {
+    await renderApp();
+
+    enterText('Note', `${'a'.repeat(79)}${FAMILY_EMOJI}b`);
+
+    expect(getField('Note')).toHaveDisplayValue('a'.repeat(79) + FAMILY_EMOJI);
+    expect(screen.getByText('80/80')).toBeOnTheScreen();
+  });
+
+  test('keeps its end when typing in the middle of a full note', async () => {
+    await renderApp();
+    const fullNote = `${'a'.repeat(77)}end`;
+    enterText('Note', fullNote);
+
+    enterText('Note', `aX${fullNote.slice(1)}`);
+
+    expect(getField('Note')).toHaveDisplayValue(fullNote);
+  });
+
+  test('turns a run of newlines into one space', async () => {
+    await renderApp();
+    enterText('Note', 'one\r\n\ntwo');
+    expect(getField('Note')).toHaveDisplayValue('one two');
+  });
+
+  test('asks to shorten a stored note that is over the limit', async () => {
+    await renderApp({ journal: buildJournal({ entries: [buildEntry({ note: 'a'.repeat(90) })] }) });
+
+    expect(screen.getByText('Shorten the note to 80 characters to save')).toBeOnTheScreen();
+    expect(getButton('Update')).toBeDisabled();
+  });
+});
+
+describe('tags', () => {
+  test('lists the presets, then custom tags A to Z', async () => {
+    await renderApp({
+      journal: buildJournal({ customTags: ['yoga', 'Zoo', 'Art'].map((name) => buildTag(name)) }),
+    });
+
+    const names = screen.getAllByRole('checkbox').map((chip) => chip.props.accessibilityLabel);
+
+    expect(names).toEqual(['Sleep', 'Exercise', 'Work', 'Social', 'Food', 'Art', 'yoga', 'Zoo']);
+  });
+
+  test('disables "+ New tag" and shows a hint at 30 custom tags', async () => {
+    await renderApp({ journal: buildJournal({ customTags: buildNumberedTags(30) }) });
+
+    expect(getButton('+ New tag')).toBeDisabled();
+    expect(screen.getByText(/You have 30 tags of your own/)).toBeOnTheScreen();
+  });
+
+  test('a double tap on "Create tag" creates one tag', async () => {
+    const { storage } = await renderApp();
+    await pressButtons('+ New tag');
+    enterText('Name', 'Reading');
+
+    fireEvent.press(getButton('Create tag'));
+    fireEvent.press(getButton('Create tag'));
+    await advanceTime(100);
+
+    expect(storage.journal.tags).toHaveLength(6);
+    expect(getChip('Reading')).toBeChecked();
+  });
+
+  test('a failed write keeps the name in the sheet', async () => {
+    const { storage } = await renderApp();
+    storage.isRejectingWrites = true;
+    await pressButtons('+ New tag');
+    enterText('Name', 'Reading');
+
+    await pressButtons('Create tag');
+
+    expect(screen.getByText("Couldn't save. Try again.")).toBeOnTheScreen();
+    expect(getField('Name')).toHaveDisplayValue('Reading');
+  });
+});
+
+describe('unsaved input', () => {
+  test('survives switching tabs', async () => {
+    await renderApp();
+    enterText('Note', 'Half a thought');
+
+    await openTab('Insights');
+    await openTab('Today');
+
+    expect(getField('Note')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('survives opening New tag', async () => {
+    await renderApp();
+    enterText('Note', 'Half a thought');
+
+    await pressButtons('+ New tag', 'Close');
+
+    expect(getField('Note')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('is kept when the Day editor changes today', async () => {
+    await renderApp({ journal: loggedJournal });
+    await pressRadio('Great');
+
+    await openTab('Calendar');
+    await pressButtons(/^Today, Good/);
+    await saveMood('Bad');
+    await openTab('Today');
+
+    expect(getRadio('Great')).toBeChecked();
+  });
+
+  test('loses a tag that is deleted', async () => {
+    const { storage } = await renderApp({
+      journal: buildJournal({ customTags: [buildTag('Reading')] }),
+    });
+    await pressChip('Reading');
+    await pressChip('Food');
+
+    await openSettings('Manage tags', 'Delete Reading', 'Delete tag', 'Back', 'Back');
+    await openTab('Today');
+    await saveMood('Good');
+
+    expect(storage.journal.entries[0].tagIds).toEqual(['preset-food']);
+  });
+});
+
+describe('an untouched form', () => {
+  test('shows a change made in the Day editor', async () => {
+    await renderApp({ journal: loggedJournal });
+
+    await openTab('Calendar');
+    await pressButtons(/^Today, Good/);
+    await saveMood('Bad');
+    await openTab('Today');
+
+    expect(getRadio('Bad')).toBeChecked();
+  });
+
+  test("empties when today's entry is deleted", async () => {
+    await renderApp({ journal: loggedJournal });
+
+    await openTab('Calendar');
+    await pressButtons(/^Today, Good/, 'Delete entry', 'Delete');
+    await openTab('Today');
+
+    expect(getField('Note')).toHaveDisplayValue('');
+    expect(getButton('Save')).toBeDisabled();
+  });
+});
