@@ -21,7 +21,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
-    { name: 'bench', testDir: 'bench', testMatch: '*.screens.ts' },
+    { name: 'bench', testDir: 'bench', testMatch: 'screens.bench.ts', timeout: 900_000 },
   ],
   webServer: {
     command: `sirv dist/preview --host 127.0.0.1 --port ${PORT} --quiet`,

@@ -66,7 +66,7 @@ export const fontFamilies = {
  */
 export const textStyles = {
   metric: { size: 40, lineHeight: 46, maxScale: 1.3 },
-  title: { size: 32, lineHeight: 38, maxScale: 1.3 },
+  title: { size: 32, lineHeight: 38, maxScale: 1.2 },
   subtitle: { size: 26, lineHeight: 32, maxScale: 1.4 },
   heading: { size: 20, lineHeight: 26, maxScale: 1.6 },
   body: { size: 16, lineHeight: 22, maxScale: 2 },

@@ -45,7 +45,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={textStyles[variant].maxScale}
-      className={`${size} ${isStrong ? 'font-strong' : font} ${COLOR_CLASSES[color]} ${className}`}
+      className={`min-w-0 ${size} ${isStrong ? 'font-strong' : font} ${COLOR_CLASSES[color]} ${className}`}
       {...textProps}
     />
   );

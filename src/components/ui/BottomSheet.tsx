@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { durations, layout } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { FormScrollView } from './FormScrollView';
 import { Backdrop, Overlay, type OverlayProps } from './Overlay';
 
 const SLIDE_DISTANCE = 64;
@@ -51,14 +52,12 @@ function SheetPanel({ title, onClose, children }: BottomSheetProps): ReactElemen
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerClassName="gap-4 px-4"
-            contentContainerStyle={{ paddingBottom: Math.max(bottom, layout.screenPadding) }}
+          <FormScrollView
+            className="gap-4 px-4"
+            style={{ paddingBottom: Math.max(bottom, layout.screenPadding) }}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </Animated.View>
     </View>

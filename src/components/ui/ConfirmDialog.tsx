@@ -1,11 +1,12 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { ErrorMessage } from './ErrorMessage';
+import { FormScrollView } from './FormScrollView';
 import { Backdrop, Overlay } from './Overlay';
 import { TextField } from './TextField';
 import { useSubmission } from './useSubmission';
@@ -39,11 +40,9 @@ function DialogContent({
   const { submit, errorMessage } = useSubmission(onConfirm);
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      contentContainerClassName="grow items-center justify-center px-5"
-      contentContainerStyle={{ paddingTop: top, paddingBottom: bottom }}
+    <FormScrollView
+      className="items-center justify-center px-5"
+      style={{ paddingTop: top, paddingBottom: bottom }}
     >
       <Backdrop onPress={onClose} />
       <Card className="my-4 w-full max-w-[400px] gap-4 px-5 pb-3 pt-6">
@@ -74,7 +73,7 @@ function DialogContent({
           <Button variant="plain" label={cancelLabel} onPress={onClose} />
         </View>
       </Card>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

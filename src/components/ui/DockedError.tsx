@@ -10,6 +10,7 @@ export function DockedError({ message }: { message: string | null }): ReactEleme
     <ScrollView
       alwaysBounceVertical={false}
       persistentScrollbar
+      tabIndex={0}
       className="max-h-36 grow-0 rounded-input bg-dangerSoft"
       contentContainerClassName="px-2.5 py-3"
     >

@@ -12,8 +12,10 @@ export function ErrorMessage({ message }: { message: string | null }): ReactElem
 
   if (message === null) return null;
   return (
-    <View accessible role="alert" className="flex-row items-center gap-1.5 px-1">
-      <Icon name="alert-circle" size={16} color="danger" />
+    <View accessible role="alert" className="flex-row gap-1.5 px-1">
+      <View className="pt-[3px]">
+        <Icon name="alert-circle" size={16} color="danger" />
+      </View>
       <AppText variant="label" color="danger" className="flex-1">
         {message}
       </AppText>

@@ -29,7 +29,7 @@ export function ListRow({
   return (
     <View aria-hidden={isDecorative} className="min-h-16 flex-row items-center gap-3 py-3">
       <IconTile icon={icon} tone={tone} />
-      <View accessible className="flex-1">
+      <View accessible className="shrink grow">
         <AppText variant="label" isStrong color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </AppText>

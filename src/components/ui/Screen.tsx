@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './FormScrollView';
 import { useContentPadding } from './useContentPadding';
 
 export function Screen({ children }: PropsWithChildren): ReactElement {
@@ -15,13 +16,9 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
 
 export function ScrollContent({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow gap-5"
-      contentContainerStyle={useContentPadding()}
-    >
+    <FormScrollView className="gap-5" style={useContentPadding()}>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({
             role="radio"
             label={option.label}
             aria-checked={isSelected}
-            className={`min-h-11 min-w-[33%] grow items-center justify-center rounded-[22px] px-2 ${isSelected ? 'bg-primary' : ''}`}
+            className={`min-h-11 min-w-[26%] grow items-center justify-center rounded-[22px] px-1.5 ${isSelected ? 'bg-primary' : ''}`}
             onPress={() => {
               playHaptic('selection');
               onChange(option.value);

@@ -1,4 +1,4 @@
-import { use, useState, type ReactElement, type Ref } from 'react';
+import { use, useRef, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { ColorSchemeContext, usePalette } from '@/theme/ColorSchemeContext';
@@ -6,6 +6,7 @@ import { textStyles } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { ErrorMessage } from './ErrorMessage';
+import { FocusedFieldContext } from './FormScrollView';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -21,11 +22,18 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
+  const fieldRef = useRef<View>(null);
+  const focusedFieldRef = use(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';
 
+  function changeFocus(hasFocus: boolean): void {
+    focusedFieldRef.current = hasFocus ? fieldRef.current : null;
+    setIsFocused(hasFocus);
+  }
+
   return (
-    <View className="gap-2">
+    <View ref={fieldRef} collapsable={false} className="gap-2">
       <View className="flex-row items-baseline justify-between gap-3 px-1">
         <AppText aria-hidden variant="label" isStrong className="shrink">
           {label}
@@ -45,12 +53,12 @@ export function TextField({
         autoComplete="off"
         returnKeyType="done"
         keyboardAppearance={use(ColorSchemeContext)}
-        placeholderTextColor={palette.textMuted}
-        cursorColor={palette.primary}
+
+        selectionColor={palette.primary}
         maxFontSizeMultiplier={textStyles.body.maxScale}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        className={`min-h-[52px] rounded-input border bg-surface px-4 py-2 font-regular text-input text-text outline-none ${errorMessage === null ? validBorderClass : 'border-danger'}`}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
+        className={`min-h-[52px] rounded-input border bg-surface px-4 py-2 font-regular text-input text-text outline-none placeholder:text-textMuted ${errorMessage === null ? validBorderClass : 'border-danger'}`}
         {...inputProps}
       />
       <ErrorMessage message={errorMessage} />

@@ -69,7 +69,7 @@ export function MonthHeatmap({ month, entries }: MonthHeatmapProps): ReactElemen
               <View key={columnIndex} className="flex-1" />
             ) : (
               <DayCell
-                key={columnIndex}
+                key={date}
                 date={date}
                 today={today}
                 mood={findEntry(monthEntries, date)?.mood}

@@ -8,7 +8,6 @@ import { ListCard } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { BackHeader } from '@/components/ui/headers';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -25,6 +24,8 @@ import {
 } from '@/domain/tags';
 import { formatEntryCount } from '@/domain/text';
 import { useJournal, useJournalActions } from '@/state/journalContext';
+
+import { CustomTagRow } from './CustomTagRow';
 
 interface TagUsage {
   tag: Tag;
@@ -71,27 +72,13 @@ export function ManageTagsScreen(): ReactElement {
           ) : (
             <ListCard>
               {customTags.map((tag) => (
-                <ListRow
+                <CustomTagRow
                   key={tag.id}
-                  icon={getTagIcon(tag)}
-                  title={tag.name}
-                  description={formatEntryCount(getEntryCount(tag))}
-                >
-                  <View className="-mr-2.5 flex-row">
-                    <IconButton
-                      variant="plain"
-                      label={`Rename ${tag.name}`}
-                      icon="create-outline"
-                      onPress={() => showOverlay('name', tag)}
-                    />
-                    <IconButton
-                      variant="plain"
-                      label={`Delete ${tag.name}`}
-                      icon="trash-outline"
-                      onPress={() => showOverlay('delete', tag)}
-                    />
-                  </View>
-                </ListRow>
+                  tag={tag}
+                  entryCount={getEntryCount(tag)}
+                  onRename={() => showOverlay('name', tag)}
+                  onDelete={() => showOverlay('delete', tag)}
+                />
               ))}
             </ListCard>
           )}
