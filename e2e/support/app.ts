@@ -46,6 +46,16 @@ export async function pressButtons(page, ...names) {
   for (const name of names) await getButton(page, name).click();
 }
 
+/** Scrolls down until a virtualized list has rendered `locator`, and returns it. */
+export async function scrollToItem(page, locator) {
+  await page.mouse.move(160, 200);
+  await expect(async () => {
+    if ((await locator.count()) === 0) await page.mouse.wheel(0, 250);
+    await expect(locator).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  return locator;
+}
+
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }

@@ -14,6 +14,7 @@ import {
 import {
   chooseFile,
   createFilePayload,
+  getButton,
   getRadio,
   getTextField,
   openApp,
@@ -21,6 +22,7 @@ import {
   openTab,
   pressButtons,
   rejectWrites,
+  scrollToItem,
 } from './app';
 
 const sampleJournal = createSampleJournal(TODAY);
@@ -60,6 +62,17 @@ function pressInTab(tab, ...buttonNames) {
     await openTab(page, tab);
     await pressButtons(page, ...buttonNames);
   };
+}
+
+function clickInInsights(getTarget) {
+  return async (page) => {
+    await openTab(page, 'Insights');
+    await (await scrollToItem(page, getTarget(page))).click();
+  };
+}
+
+function openTagDetail(tagName) {
+  return clickInInsights((page) => getButton(page, new RegExp(`^${tagName}, `)));
 }
 
 function importFile(file, nextStep) {
@@ -112,19 +125,16 @@ const SCENES = {
   'insights-empty': [{}, pressInTab('Insights')],
   'insights-3': [createGenerated(3), pressInTab('Insights')],
   'insights-14': [createGenerated(14), pressInTab('Insights')],
-  'insights-3650': [
-    createGenerated(3650),
-    (page) => openTab(page, 'Insights').then(() => getRadio(page, 'Year').click()),
-  ],
+  'insights-3650': [createGenerated(3650), clickInInsights((page) => getRadio(page, 'Year'))],
   'insights-lapsed': [
     { journal: { ...sampleJournal, entries: sampleJournal.entries.slice(0, 20) } },
     pressInTab('Insights'),
   ],
   'insights-crowded': [crowded, pressInTab('Insights')],
-  'tag-detail': [sample, pressInTab('Insights', /^Exercise, /)],
-  'tag-detail-14': [createGenerated(14), pressInTab('Insights', /^Food, /)],
-  'tag-detail-3650': [createGenerated(3650), pressInTab('Insights', /^Work, /)],
-  'tag-detail-crowded': [crowded, pressInTab('Insights', /^Donaudampfschifffahrt101, /)],
+  'tag-detail': [sample, openTagDetail('Exercise')],
+  'tag-detail-14': [createGenerated(14), openTagDetail('Food')],
+  'tag-detail-3650': [createGenerated(3650), openTagDetail('Work')],
+  'tag-detail-crowded': [crowded, openTagDetail('Donaudampfschifffahrt101')],
   settings: [sample, openSettings],
   'delete-all': [sample, (page) => openSettings(page, 'Delete all entries')],
   'manage-tags': [sample, (page) => openSettings(page, 'Manage tags')],

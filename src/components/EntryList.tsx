@@ -1,14 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 
 import type { Entry, Tag } from '@/domain/journal';
 import { sortTags } from '@/domain/tags';
 
 import { EntryRow } from './EntryRow';
-import { useContentPadding } from './ui/useContentPadding';
-
-// On by default, where it scrolls a newly inserted first row out of view.
-const MAINTAIN_VISIBLE_CONTENT_POSITION = { disabled: true };
+import { ScreenList } from './ui/ScreenList';
 
 interface EntryListProps {
   entries: readonly Entry[];
@@ -16,17 +12,21 @@ interface EntryListProps {
   header: ReactElement;
 }
 
+const getEntryKey = (entry: Entry): string => entry.date;
+
 export function EntryList({ entries, tags, header }: EntryListProps): ReactElement {
   const sortedTags = useMemo(() => sortTags(tags), [tags]);
+  const renderRow = useCallback(
+    ({ item }: { item: Entry }) => <EntryRow entry={item} sortedTags={sortedTags} />,
+    [sortedTags],
+  );
 
   return (
-    <FlashList
+    <ScreenList
       data={entries}
-      keyExtractor={(entry) => entry.date}
-      renderItem={({ item }) => <EntryRow entry={item} sortedTags={sortedTags} />}
+      keyExtractor={getEntryKey}
+      renderItem={renderRow}
       ListHeaderComponent={header}
-      contentContainerStyle={useContentPadding()}
-      maintainVisibleContentPosition={MAINTAIN_VISIBLE_CONTENT_POSITION}
     />
   );
 }

@@ -27,23 +27,20 @@ function isEntryRow(row: unknown): row is EntryRow {
   );
 }
 
-function hasValidTagIndexes(tagIndexes: readonly number[], tagCount: number): boolean {
-  return tagIndexes.every(
-    (tagIndex, position) =>
-      Number.isInteger(tagIndex) &&
-      tagIndex >= 0 &&
-      tagIndex < tagCount &&
-      tagIndexes.indexOf(tagIndex) === position,
-  );
-}
-
 function areRowsValid(rows: readonly unknown[], tagCount: number): boolean {
+  // The date of the last row that used each tag, which finds an index repeated within a row.
+  const lastUseByTagIndex = new Array<DateKey>(tagCount).fill('');
   let previousDate = '';
+
   for (const row of rows) {
-    if (!isEntryRow(row) || row[0] <= previousDate || !hasValidTagIndexes(row[3], tagCount)) {
-      return false;
+    if (!isEntryRow(row) || row[0] <= previousDate) return false;
+    const date = row[0];
+    for (const tagIndex of row[3]) {
+      const lastUse = typeof tagIndex === 'number' ? lastUseByTagIndex[tagIndex] : undefined;
+      if (lastUse === undefined || lastUse === date) return false;
+      lastUseByTagIndex[tagIndex] = date;
     }
-    previousDate = row[0];
+    previousDate = date;
   }
   return true;
 }

@@ -7,7 +7,7 @@ export function Card({ className = '', ...viewProps }: ViewProps): ReactElement 
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View className="h-px bg-border" />;
 }
 
@@ -22,5 +22,22 @@ export function ListCard({ children }: PropsWithChildren): ReactElement {
         </Fragment>
       ))}
     </Card>
+  );
+}
+
+interface CardSegmentProps extends PropsWithChildren {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row of a `ListCard` whose rows are separate items of a virtualized list. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
+  return (
+    <View
+      className={`border-x border-border bg-surface px-4 ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card border-b' : ''}`}
+    >
+      {children}
+      {!isLast && <Divider />}
+    </View>
   );
 }
