@@ -1,5 +1,5 @@
 /** Android accepts a value over about 2 MiB and then cannot read it back. */
-export const MAX_DOCUMENT_BYTES = 1_900_000;
+const MAX_DOCUMENT_BYTES = 1_900_000;
 
 /** A UTF-16 code unit takes at most three bytes in UTF-8. */
 const MAX_BYTES_PER_CODE_UNIT = 3;

@@ -41,7 +41,7 @@ export const getChip = (name) => screen.getByRole('checkbox', { name });
 export const getHeading = (name) => screen.getByRole('heading', { name });
 export const getField = (name) => screen.getByLabelText(name);
 
-export async function pressElement(element) {
+async function pressElement(element) {
   await userEvent.press(element);
   await waitForUpdates();
 }
@@ -58,7 +58,7 @@ export function enterText(fieldName, text) {
   fireEvent.changeText(getField(fieldName), text);
 }
 
-export function getTab(name) {
+function getTab(name) {
   const role = Platform.OS === 'ios' ? 'button' : 'tab';
   // The tab bar comes after the screens, and an entry row can also be named "Today".
   return screen.getAllByRole(role, { name }).at(-1);

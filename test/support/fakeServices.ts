@@ -4,7 +4,7 @@ import { encodeJournal } from '@/storage/journalCodec';
 import { TIMESTAMP } from './builders';
 import { FakeStorage } from './fakeStorage';
 
-export class FakeRecoveryFiles {
+class FakeRecoveryFiles {
   setAsideTexts = [];
   writeCount = 0;
   isRejectingReads = false;

@@ -1,7 +1,7 @@
 import { MOODS, type Mood } from '@/domain/mood';
 import type { TrendDay } from '@/domain/statistics/trend';
 
-export const MOOD_ROW_HEIGHT = 28;
+const MOOD_ROW_HEIGHT = 28;
 export const CHART_HEIGHT = MOODS.length * MOOD_ROW_HEIGHT;
 /** Leaves room for the first and last dots. */
 const HORIZONTAL_INSET = 5;
