@@ -1,11 +1,12 @@
-import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/features/recovery/ErrorBoundary';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { NewerVersionScreen } from '@/features/recovery/NewerVersionScreen';
 import { RecoveryScreen } from '@/features/recovery/RecoveryScreen';
+import { RenderErrorScreen } from '@/features/recovery/RenderErrorScreen';
 import type { AppServices } from '@/services/appServices';
 import { DateProvider } from '@/state/dateContext';
 import { JournalContext } from '@/state/journalContext';
@@ -22,16 +23,10 @@ void preventAutoHideAsync();
 function LoadedApp(): ReactElement | null {
   const areFontsReady = useAppFonts();
   const { loadState, ...recoveryActions } = useJournalLoad();
-  const isLoading = !areFontsReady || loadState.status === 'loading';
-  const hasLoadFailed = !isLoading && loadState.status !== 'ready';
 
-  useEffect(() => {
-    if (hasLoadFailed) hideSplashScreen();
-  }, [hasLoadFailed]);
-
-  if (isLoading) return null;
+  if (!areFontsReady) return null;
   return (
-    <ErrorBoundary>
+    <ErrorBoundary renderFallback={(retry) => <RenderErrorScreen onRetry={retry} />}>
       {loadState.status === 'ready' && (
         <JournalContext value={loadState.store}>
           <JournalApp wasRestored={loadState.wasRestored} />

@@ -26,7 +26,7 @@ function ThemeSync(): null {
 /** The app with an open journal. */
 export function JournalApp({ wasRestored }: { wasRestored: boolean }): ReactElement {
   useEffect(() => {
-    if (wasRestored) showToast('Your journal was restored from its copy.');
+    if (wasRestored) showToast('Your journal was restored from a copy.');
   }, [wasRestored]);
 
   return (

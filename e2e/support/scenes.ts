@@ -32,7 +32,7 @@ const damaged = { storedValues: { [JOURNAL_KEY]: '{"schemaVersion":1,"entr' } };
 const JANUARY_20 = /^Wednesday, January 20, 2027/;
 
 /** 30 custom tags of 24 characters, and emoji, CJK and right-to-left notes. */
-function buildCrowdedJournal() {
+function buildMaxContentJournal() {
   const customTags = Array.from({ length: 30 }, (_, index) =>
     buildTag(`${index % 2 ? 'Weekend woodworking m' : 'Donaudampfschifffahrt'}${101 + index}`),
   );
@@ -49,7 +49,7 @@ function buildCrowdedJournal() {
   return buildJournal({ customTags, entries: buildConsecutiveEntries(days) });
 }
 
-const crowded = { journal: buildCrowdedJournal() };
+const maxContent = { journal: buildMaxContentJournal() };
 const createGenerated = (entryCount) => ({ journal: generateJournal(entryCount, TODAY, 3) });
 
 async function fillCheckIn(page) {
@@ -124,7 +124,7 @@ const SCENES = {
         .then(() => pressButtons(page, 'Save')),
   ],
   'today-ad': [{ query: 'ad=banner' }, (page) => page.getByText('Test ad').waitFor()],
-  'today-crowded': [crowded],
+  'today-max-content': [maxContent],
   'new-tag': [
     sample,
     (page) => pressButtons(page, '+ New tag').then(() => getTextField(page, 'Name').fill('sleep')),
@@ -140,7 +140,7 @@ const SCENES = {
   ],
   calendar: [sample, pressInTab('Calendar')],
   'calendar-empty': [{}, pressInTab('Calendar')],
-  'calendar-crowded': [crowded, pressInTab('Calendar')],
+  'calendar-max-content': [maxContent, pressInTab('Calendar')],
   year: [sample, pressInTab('Calendar', 'Year view', 'Previous year')],
   'year-3': [createGenerated(3), pressInTab('Calendar', 'Year view')],
   'year-14': [createGenerated(14), pressInTab('Calendar', 'Year view')],
@@ -154,16 +154,16 @@ const SCENES = {
     { journal: { ...sampleJournal, entries: sampleJournal.entries.slice(0, 20) } },
     pressInTab('Insights'),
   ],
-  'insights-crowded': [crowded, pressInTab('Insights')],
+  'insights-max-content': [maxContent, pressInTab('Insights')],
   'tag-detail': [sample, openTagDetail('Exercise')],
   'tag-detail-14': [createGenerated(14), openTagDetail('Food')],
   'tag-detail-3650': [createGenerated(3650), openTagDetail('Exercise')],
-  'tag-detail-crowded': [crowded, openTagDetail('Donaudampfschifffahrt101')],
+  'tag-detail-max-content': [maxContent, openTagDetail('Donaudampfschifffahrt101')],
   settings: [sample, openSettings],
   'delete-all': [sample, (page) => openSettings(page, 'Delete all entries')],
   'manage-tags': [sample, (page) => openSettings(page, 'Manage tags')],
   'manage-tags-empty': [{}, (page) => openSettings(page, 'Manage tags')],
-  'manage-tags-crowded': [crowded, (page) => openSettings(page, 'Manage tags')],
+  'manage-tags-max-content': [maxContent, (page) => openSettings(page, 'Manage tags')],
   'rename-tag': [sample, (page) => openSettings(page, 'Manage tags', 'Rename Reading')],
   'delete-tag': [sample, (page) => openSettings(page, 'Manage tags', 'Delete Reading')],
   'save-copy': [sample, (page) => openSettings(page, 'Save a copy')],

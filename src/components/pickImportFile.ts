@@ -18,7 +18,7 @@ export async function pickImportFile<Content extends { status: 'read' }>(
     return {
       status: 'failed',
       message:
-        "Couldn't open that file. If it is in the cloud, download it to this phone and try again.",
+        'Couldn’t open that file. If it is in the cloud, download it to this phone and try again.',
     };
   }
   if (picked.status === 'cancelled') return picked;

@@ -39,12 +39,10 @@ export function createJournalStore(
      * The only write path. Each change is computed from the last committed journal, and the store
      * is updated only after storage has accepted it.
      */
-    function enqueueChange(
-      applyChange: (journal: Journal) => Journal | Promise<Journal>,
-    ): Promise<WriteStatus> {
+    function enqueueChange(applyChange: (journal: Journal) => Journal): Promise<WriteStatus> {
       lastWrite = lastWrite
         .then(async () => {
-          const journal = await applyChange(get().journal);
+          const journal = applyChange(get().journal);
           const status = await repository.saveJournal(journal);
           if (status === 'saved') set({ journal });
           return status;
@@ -59,11 +57,15 @@ export function createJournalStore(
         saveEntry: (input) =>
           enqueueChange((journal) => saveEntry(journal, input, clock.getTimestamp())),
         deleteEntry: (date) => enqueueChange((journal) => deleteEntry(journal, date)),
-        deleteAllEntries: () =>
-          enqueueChange(async (journal) => {
-            await repository.deleteSetAsideFiles();
-            return deleteAllEntries(journal);
-          }),
+        deleteAllEntries: async () => {
+          const status = await enqueueChange(deleteAllEntries);
+          if (status !== 'saved') return status;
+          // A failure is reported, so that the user tries again and no old text stays behind.
+          return repository.deleteSetAsideFiles().then(
+            () => status,
+            () => 'failed',
+          );
+        },
         createTag: (tagId, name) =>
           enqueueChange((journal) => createTag(journal, tagId, name, clock.getTimestamp())),
         renameTag: (tagId, name) => enqueueChange((journal) => renameTag(journal, tagId, name)),

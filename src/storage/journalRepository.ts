@@ -8,7 +8,7 @@ import { fitsSizeLimit } from './sizeLimit';
 export const JOURNAL_KEY = 'dayhue.journal';
 
 export type LoadResult =
-  | { status: 'opened' | 'created' | 'restored'; journal: Journal }
+  | { status: 'opened' | 'restored'; journal: Journal }
   | { status: 'needsRecovery'; recoveryCopy: Journal | null }
   | { status: 'newerVersion' };
 
@@ -42,7 +42,8 @@ export function createJournalRepository({
   const scheduleCopyWrite = createRecoveryCopyWriter(recoveryFiles);
   const textsToSetAside = new Set<string>();
   let storedText = '';
-  // On iOS a failed read rejects once and then returns null, so null no longer proves absence.
+  // On iOS a failed read rejects once and then returns null, although the value is still on
+  // disk and may be newer than the recovery copy.
   let hasLoadFailed = false;
 
   async function saveJournal(journal: Journal): Promise<WriteStatus> {
@@ -63,16 +64,15 @@ export function createJournalRepository({
     const copy = await readDocument(recoveryFiles.readCopy);
     if (copy.status === 'newerVersion') return { status: 'newerVersion' };
 
-    if (stored.status === 'absent' && copy.status === 'valid') {
-      // After a failed read the stored value may still exist, and be newer than the copy.
-      if (!hasLoadFailed) await saveJournal(copy.journal);
+    const isStorageEmpty = stored.status === 'absent' && !hasLoadFailed;
+    if (isStorageEmpty && copy.status === 'valid') {
+      await saveJournal(copy.journal);
       return { status: 'restored', journal: copy.journal };
     }
-
-    if (stored.status === 'absent' && copy.status === 'absent' && !hasLoadFailed) {
+    if (isStorageEmpty && copy.status === 'absent') {
       const journal = createJournal(clock.getTimestamp());
       await saveJournal(journal);
-      return { status: 'created', journal };
+      return { status: 'opened', journal };
     }
 
     hasLoadFailed = true;

@@ -30,6 +30,18 @@ test.each([
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+test('a banner that throws leaves the app running', async () => {
+  function BrokenBanner() {
+    throw new Error('Banner failure');
+  }
+  const errorSpy = jest.mocked(console.error).mockImplementation(() => undefined);
+
+  await renderApp({ adBanner: { load: async () => <BrokenBanner /> } });
+  errorSpy.mockClear();
+
+  expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+});
+
 test('a banner can reach neither the journal nor storage', async () => {
   function ContextProbe() {
     return <Text>{JSON.stringify([use(JournalContext), use(ServicesContext)])}</Text>;

@@ -97,7 +97,7 @@ describe('months', () => {
       decemberEntry,
       ...buildConsecutiveEntries([{ mood: 5 }, { mood: 1 }, { mood: 5 }]),
     ]);
-    expect(screen.getByLabelText('This month: 1 Awful, 2 Great')).toBeOnTheScreen();
+    expect(screen.getByLabelText('January 2027: 1 Awful, 2 Great')).toBeOnTheScreen();
   });
 });
 
@@ -152,8 +152,8 @@ describe('the year view', () => {
     expect(getButton(name)).toBeDisabled();
   });
 
-  test('says when a year has no check-ins', async () => {
+  test('says when a year has no entries', async () => {
     await openYear(1);
-    expect(screen.getByText('No check-ins in 2026.')).toBeOnTheScreen();
+    expect(screen.getByText('No entries in 2026.')).toBeOnTheScreen();
   });
 });

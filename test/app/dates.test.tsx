@@ -65,6 +65,31 @@ describe('rollover', () => {
     expect(screen.getByText('Monday, January 25')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['copy the entry shown into the next day', AFTER_MIDNIGHT],
+    ['overwrite the previous day after the clock went back', Date.parse('2027-01-23T12:00:00Z')],
+  ])('Update does not %s', async (_, timestamp) => {
+    const journal = buildJournalOfMoods({ '2027-01-23': 1, '2027-01-24': 5 });
+    const { clock, storage } = await renderApp({ journal, time: BEFORE_MIDNIGHT });
+
+    clock.timestamp = timestamp;
+    await pressButtons('Update');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The date has just changed/);
+    expect(storage.journal).toEqual(journal);
+  });
+
+  test('moves Calendar to the new month after the current one was chosen in the year view', async () => {
+    const { clock } = await renderApp({ journal: buildJournalOfMoods({ '2027-01-24': 5 }) });
+    await openTab('Calendar');
+    await pressButtons('Year view', /^January 2027/);
+
+    clock.timestamp = Date.parse('2027-02-01T08:00:00Z');
+    await resumeApp();
+
+    expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
+  });
+
   test('moves the ring on Calendar', async () => {
     const { clock } = await renderApp({ time: BEFORE_MIDNIGHT });
     await openTab('Calendar');

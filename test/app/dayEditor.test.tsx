@@ -66,6 +66,15 @@ describe('deleting', () => {
     expect(storage.journal).toEqual(journal);
   });
 
+  test('cannot be cancelled once its write has started', async () => {
+    const { storage } = await openYesterday();
+    storage.setItem = () => new Promise(() => undefined);
+
+    await pressButtons('Delete entry', 'Delete', 'Cancel');
+
+    expect(getHeading('Delete this entry?')).toBeOnTheScreen();
+  });
+
   test('shows a failed write in the dialog', async () => {
     const { storage } = await openYesterday();
     storage.isRejectingWrites = true;
@@ -76,7 +85,7 @@ describe('deleting', () => {
     expect(getButton('Delete')).toBeOnTheScreen();
   });
 
-  test('gives its room to the form while the keyboard is open', async () => {
+  test('is hidden while the keyboard is open', async () => {
     await openYesterday();
 
     const endCoordinates = { screenX: 0, screenY: 340, width: 320, height: 300 };

@@ -201,5 +201,5 @@ test('a file that cannot be read gets a message', async () => {
   const { fileAccess } = await openImport(OVERLAPPING_CSV);
   fileAccess.isRejecting = true;
   await pressButtons('Choose a file');
-  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't open that file/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t open that file/);
 });

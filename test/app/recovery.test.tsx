@@ -81,7 +81,7 @@ describe('load outcomes', () => {
 
     await restartApp(services);
 
-    expect(screen.getByText('Your journal was restored from its copy.')).toBeOnTheScreen();
+    expect(screen.getByText('Your journal was restored from a copy.')).toBeOnTheScreen();
     expect(services.storage.journal).toEqual(journal);
   });
 

@@ -85,7 +85,7 @@ describe('deleting all entries', () => {
     await pressButtons('Delete all');
   }
 
-  test('says how many entries go', async () => {
+  test('states the entry count', async () => {
     await openSettingsPage('Delete all entries');
     expect(screen.getByText(/This deletes 3 entries/)).toBeOnTheScreen();
   });
@@ -118,6 +118,16 @@ describe('deleting all entries', () => {
     await advanceTime(1000);
 
     expect(recoveryFiles).toMatchObject({ copyText: storage.text, setAsideTexts: [] });
+  });
+
+  test('keeps set-aside files when the write fails', async () => {
+    const { storage, recoveryFiles } = await openSettingsPage('Delete all entries');
+    recoveryFiles.setAsideTexts.push('damaged');
+    storage.isRejectingWrites = true;
+
+    await confirmDeletion();
+
+    expect(recoveryFiles.setAsideTexts).toEqual(['damaged']);
   });
 
   test('offers to save a copy first', async () => {

@@ -56,10 +56,21 @@ function injectFaults(write, faults) {
   };
 }
 
-/** Replays the acknowledged calls on plain maps, without the domain functions. */
-function replayCalls(calls) {
+/** A model of the journal on plain maps, without the domain functions. */
+function createModel() {
   const days = new Map();
   const tagNames = new Map(buildJournal().tags.map(({ id, name }) => [id, name]));
+  const isCustomTag = (id) => id.startsWith('tag-') && tagNames.has(id);
+  const isNameFree = (id, name) =>
+    [...tagNames].every(
+      ([otherId, otherName]) => otherId === id || otherName.toLowerCase() !== name.toLowerCase(),
+    );
+
+  const preconditions = {
+    createTag: (id, name) => !tagNames.has(id) && isNameFree(id, name),
+    renameTag: (id, name) => isCustomTag(id) && isNameFree(id, name),
+    deleteTag: isCustomTag,
+  };
   const actions = {
     saveEntry: ({ date, mood, note, tagIds }) =>
       days.set(date, { mood, note, tagIds: new Set(tagIds.filter((id) => tagNames.has(id))) }),
@@ -72,8 +83,12 @@ function replayCalls(calls) {
       days.forEach((day) => day.tagIds.delete(id));
     },
   };
-  for (const { action, args } of calls) actions[action](...args);
-  return { days, tagNames };
+
+  return {
+    state: { days, tagNames },
+    isCallValid: ({ action, args }) => preconditions[action]?.(...args) ?? true,
+    applyCall: ({ action, args }) => actions[action](...args),
+  };
 }
 
 function toModel({ entries, tags }) {
@@ -88,41 +103,69 @@ function toModel({ entries, tags }) {
   };
 }
 
-test(
-  'overlapping operations with failing writes lose no acknowledged change',
-  async () => {
-    jest.useFakeTimers();
-    const operationsArbitrary = fc.array(operationArbitrary, {
-      minLength: OPERATIONS_PER_RUN,
-      maxLength: OPERATIONS_PER_RUN,
+async function runOperations(operations, faults) {
+  const services = createFakeServices({ journal: buildJournal() });
+  const { storage, recoveryFiles, clock } = services;
+  const { setItem } = storage;
+  const { writeCopy } = recoveryFiles;
+  storage.setItem = jest.fn(injectFaults(setItem, faults));
+  recoveryFiles.writeCopy = injectFaults(writeCopy, faults);
+  const store = createJournalStore(buildJournal(), createJournalRepository(services), clock);
+
+  const statusPromises = [];
+  for (const { call, interval } of operations) {
+    statusPromises.push(store.getState().actions[call.action](...call.args));
+    await jest.advanceTimersByTimeAsync(interval);
+  }
+  await jest.runAllTimersAsync();
+
+  const writeResults = await Promise.allSettled(
+    storage.setItem.mock.results.map(({ value }) => value),
+  );
+  storage.setItem = setItem;
+  recoveryFiles.writeCopy = writeCopy;
+  return { services, store, statuses: await Promise.all(statusPromises), writeResults };
+}
+
+function assertForAllRuns(checkRun) {
+  const operationsArbitrary = fc.array(operationArbitrary, {
+    minLength: OPERATIONS_PER_RUN,
+    maxLength: OPERATIONS_PER_RUN,
+  });
+  return fc.assert(
+    fc.asyncProperty(operationsArbitrary, faultsArbitrary, async (operations, faults) => {
+      await checkRun({ operations, ...(await runOperations(operations, faults)) });
+    }),
+    { seed: 3, numRuns: RUN_COUNT },
+  );
+}
+
+jest.setTimeout(RUN_COUNT * 1000);
+jest.useFakeTimers();
+
+test('exactly the valid calls whose write succeeded are acknowledged and stored', () =>
+  assertForAllRuns(({ operations, services, statuses, writeResults }) => {
+    const model = createModel();
+    const expectedStatuses = operations.map(({ call }) => {
+      if (!model.isCallValid(call) || writeResults.shift().status === 'rejected') return 'failed';
+      model.applyCall(call);
+      return 'saved';
     });
 
-    await fc.assert(
-      fc.asyncProperty(operationsArbitrary, faultsArbitrary, async (operations, faults) => {
-        const services = createFakeServices({ journal: buildJournal() });
-        const { storage, recoveryFiles, clock } = services;
-        storage.setItem = injectFaults(storage.setItem, faults);
-        recoveryFiles.writeCopy = injectFaults(recoveryFiles.writeCopy, faults);
-        const store = createJournalStore(buildJournal(), createJournalRepository(services), clock);
+    expect(statuses).toEqual(expectedStatuses);
+    expect(toModel(services.storage.journal)).toEqual(model.state);
+  }));
 
-        const statusPromises = [];
-        for (const { call, interval } of operations) {
-          statusPromises.push(store.getState().actions[call.action](...call.args));
-          await jest.advanceTimersByTimeAsync(interval);
-        }
-        await jest.runAllTimersAsync();
-        const statuses = await Promise.all(statusPromises);
-        const acknowledgedCalls = operations
-          .filter((_, index) => statuses[index] === 'saved')
-          .map(({ call }) => call);
+// Decoding rejects a repeated date and a dangling tag, so equality also proves both invariants.
+test('memory equals storage', () =>
+  assertForAllRuns(({ services, store }) => {
+    expect(services.storage.journal).toEqual(store.getState().journal);
+  }));
 
-        // Decoding rejects a repeated date and a dangling tag, so equality also proves both invariants.
-        expect(storage.journal).toEqual(store.getState().journal);
-        expect(toModel(storage.journal)).toEqual(replayCalls(acknowledgedCalls));
-        expect(acknowledgedCalls).toHaveLength(storage.writeCount);
-      }),
-      { seed: 3, numRuns: RUN_COUNT },
-    );
-  },
-  RUN_COUNT * 1000,
-);
+test('the next launch makes the recovery copy equal storage', () =>
+  assertForAllRuns(async ({ services }) => {
+    await createJournalRepository(services).loadJournal();
+    await jest.runAllTimersAsync();
+
+    expect(services.recoveryFiles.copyText).toBe(services.storage.text);
+  }));

@@ -78,7 +78,7 @@ describe('the recovery copy', () => {
     expect(recoveryFiles.copyText).toBe(storage.text);
   });
 
-  test('does not overwrite a value that returned null after a rejected read', async () => {
+  test('is not opened unasked when storage returns null after a rejected read', async () => {
     const { storage, recoveryFiles, ...services } = createFakeServices({
       journal: buildJournalWithNote('newer'),
       copyText: encodeJournal(buildJournalWithNote('older')),
@@ -87,7 +87,7 @@ describe('the recovery copy', () => {
     storage.rejectThenReturnNull();
     await repository.loadJournal();
 
-    expect((await repository.loadJournal()).status).toBe('restored');
+    expect((await repository.loadJournal()).status).toBe('needsRecovery');
     expect(storage.writeCount).toBe(0);
   });
 });

@@ -92,14 +92,22 @@ export function ConfirmDialog({
   ...contentProps
 }: ConfirmDialogProps): ReactElement {
   const wasConfirmedRef = useRef(false);
+  const isPendingRef = useRef(false);
 
   async function confirmAndClose(): Promise<string | null> {
+    isPendingRef.current = true;
     const errorMessage = (await onConfirm?.()) ?? null;
+    isPendingRef.current = false;
     if (errorMessage === null) {
       wasConfirmedRef.current = true;
       contentProps.onClose();
     }
     return errorMessage;
+  }
+
+  /** An action that has started cannot be cancelled, so the dialog stays to show its outcome. */
+  function cancelDialog(): void {
+    if (!isPendingRef.current) contentProps.onClose();
   }
 
   function reportOutcome(): void {
@@ -111,10 +119,10 @@ export function ConfirmDialog({
     <Overlay
       title={contentProps.title}
       isOpen={isOpen}
-      onClose={contentProps.onClose}
+      onClose={cancelDialog}
       onClosed={reportOutcome}
     >
-      <DialogContent {...contentProps} onConfirm={confirmAndClose} />
+      <DialogContent {...contentProps} onConfirm={confirmAndClose} onClose={cancelDialog} />
     </Overlay>
   );
 }

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  selectedValue: Value | undefined;
+  selectedValue: Value;
   onChange: (value: Value) => void;
 }
 

@@ -1,12 +1,12 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
-const PLAYERS = {
+const FEEDBACK_BY_TYPE = {
   selection: () => selectionAsync(),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
 /** A rejection is ignored: a device without a vibrator loses nothing but the feedback. */
-export function playHaptic(type: keyof typeof PLAYERS): void {
-  PLAYERS[type]().catch(() => undefined);
+export function playHaptic(type: keyof typeof FEEDBACK_BY_TYPE): void {
+  FEEDBACK_BY_TYPE[type]().catch(() => undefined);
 }

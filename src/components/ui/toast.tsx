@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { announceMessage } from './screenReader';
 
-/** Clears the docked Save button. */
+/** Keeps the toast above the docked Save button. */
 const OFFSET_ABOVE_TAB_BAR = 88;
 const MINIMUM_DURATION_MS = 1500;
 const DURATION_PER_CHARACTER_MS = 60;

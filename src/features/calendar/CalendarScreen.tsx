@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EntryList } from '@/components/EntryList';
@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/Section';
 import { clampMonth, getCalendarBounds } from '@/domain/calendarBounds';
 import type { Entry } from '@/domain/journal';
-import { getFirstDate, getYear, shiftMonth, type MonthKey } from '@/domain/month';
+import { getFirstDate, getMonthKey, getYear, shiftMonth, type MonthKey } from '@/domain/month';
 import { formatCount } from '@/domain/text';
 import { useDateFormatter, useToday } from '@/state/dateContext';
 import { useTabJournal } from '@/state/journalContext';
@@ -48,7 +48,7 @@ interface CalendarHeaderProps {
   entries: readonly Entry[];
   /** Undefined follows the current month. */
   selectedMonth: MonthKey | undefined;
-  onSelectMonth: (month: MonthKey | undefined) => void;
+  onSelectMonth: (month: MonthKey) => void;
 }
 
 function CalendarHeader({
@@ -61,11 +61,6 @@ function CalendarHeader({
   const bounds = getCalendarBounds(entries, useToday());
   const month = clampMonth(selectedMonth ?? bounds.lastMonth, bounds);
   const hasEntries = entries.length > 0;
-
-  function stepMonth(step: number): void {
-    const nextMonth = shiftMonth(month, step);
-    onSelectMonth(nextMonth === bounds.lastMonth ? undefined : nextMonth);
-  }
 
   return (
     <View className="gap-4 pb-2.5">
@@ -91,7 +86,7 @@ function CalendarHeader({
         title={formatDate(getFirstDate(month), 'monthYear')}
         hasPrevious={month > bounds.firstMonth}
         hasNext={month < bounds.lastMonth}
-        onStep={stepMonth}
+        onStep={(step) => onSelectMonth(shiftMonth(month, step))}
       >
         <MonthHeatmap month={month} entries={entries} />
       </PeriodPager>
@@ -114,6 +109,14 @@ export function CalendarScreen({
 }: BottomTabScreenProps<{ Calendar: CalendarParams }, 'Calendar'>): ReactElement {
   const { entries, tags } = useTabJournal();
   const recentEntries = useMemo(() => entries.slice(-RECENT_ENTRY_COUNT).reverse(), [entries]);
+  const today = useToday();
+  const selectedMonth = route.params?.month;
+  const isCurrentSelected = selectedMonth !== undefined && selectedMonth >= getMonthKey(today);
+
+  // Without a selection, the calendar moves on when a new month begins.
+  useEffect(() => {
+    if (isCurrentSelected) navigation.setParams({ month: undefined });
+  }, [isCurrentSelected, navigation]);
 
   return (
     <Screen>
@@ -123,7 +126,7 @@ export function CalendarScreen({
         header={
           <CalendarHeader
             entries={entries}
-            selectedMonth={route.params?.month}
+            selectedMonth={selectedMonth}
             onSelectMonth={(month) => navigation.setParams({ month })}
           />
         }

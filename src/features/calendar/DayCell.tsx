@@ -38,7 +38,7 @@ export const DayCell = memo(function DayCell({
     >
       <View
         testID={`day-${date}`}
-        className={`m-[2.5px] min-h-11 grow items-center justify-center rounded-cell py-1 ${hasOutline ? 'border border-border' : ''} ${isFuture ? 'opacity-50' : ''}`}
+        className={`m-[2.5px] grow items-center justify-center rounded-cell py-1 ${hasOutline ? 'border border-border' : ''} ${isFuture ? 'min-h-7 opacity-50' : 'min-h-11 sm:min-h-16'}`}
         style={mood && { backgroundColor: palette[getMoodColorName(mood)] }}
       >
         <AppText variant="dense" isStrong color={mood ? getOnMoodColorName(mood) : 'textMuted'}>

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { DateKey } from '@/domain/dateKey';
 import { findEntry, getEntriesInMonth } from '@/domain/entries';
 import type { Entry } from '@/domain/journal';
-import { buildMonthGrid, listWeekdays, type MonthKey } from '@/domain/month';
+import { buildMonthGrid, getFirstDate, listWeekdays, type MonthKey } from '@/domain/month';
 import { MOODS } from '@/domain/mood';
 import {
   describeMoodCounts,
@@ -19,10 +19,18 @@ import { useDateFormatter, useFirstWeekday, useToday } from '@/state/dateContext
 
 import { DayCell } from './DayCell';
 
-function MoodCountsRow({ moodCounts }: { moodCounts: MoodCounts }): ReactElement {
+function MoodCountsRow({
+  month,
+  moodCounts,
+}: {
+  month: MonthKey;
+  moodCounts: MoodCounts;
+}): ReactElement {
+  const { formatDate } = useDateFormatter();
+
   return (
     <AccessibleGroup
-      label={`This month: ${describeMoodCounts(moodCounts)}`}
+      label={`${formatDate(getFirstDate(month), 'monthYear')}: ${describeMoodCounts(moodCounts)}`}
       className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 pt-3"
     >
       {MOODS.map((mood) => (
@@ -80,7 +88,7 @@ export function MonthHeatmap({ month, entries }: MonthHeatmapProps): ReactElemen
         </View>
       ))}
       {monthEntries.length > 0 && (
-        <MoodCountsRow moodCounts={summarizeMoods(monthEntries).moodCounts} />
+        <MoodCountsRow month={month} moodCounts={summarizeMoods(monthEntries).moodCounts} />
       )}
     </>
   );

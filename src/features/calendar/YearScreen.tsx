@@ -107,7 +107,7 @@ export function YearScreen({ route }: StaticScreenProps<{ year: number }>): Reac
               <AppText
                 color="textMuted"
                 className="text-center"
-              >{`No check-ins in ${year}.`}</AppText>
+              >{`No entries in ${year}.`}</AppText>
             )}
           </Card>
         </View>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import type { AdBanner } from '@/services/adBanner';
 import { JournalContext } from '@/state/journalContext';
 import { ServicesContext } from '@/state/servicesContext';
@@ -31,7 +32,7 @@ export function AdSlot({ adBanner }: { adBanner: AdBanner }): ReactElement | nul
     <ServicesContext value={null}>
       <JournalContext value={null}>
         <View testID="ad-slot" className="mt-auto items-center">
-          {banner}
+          <ErrorBoundary>{banner}</ErrorBoundary>
         </View>
       </JournalContext>
     </ServicesContext>

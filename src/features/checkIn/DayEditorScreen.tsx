@@ -39,7 +39,7 @@ function DayEditor({ date }: { date: DateKey }): ReactElement {
         <SaveButton
           draftStore={draftStore}
           hasEntry={hasEntry}
-          getDate={() => date}
+          shownDate={date}
           onSaved={finishEditing}
         />
         <DeleteEntryButton

@@ -36,7 +36,7 @@ export function DeleteEntryButton({
       <ConfirmDialog
         isOpen={isDialogOpen}
         title="Delete this entry?"
-        message={`Your check-in for ${formatDate(date, 'long')} will be removed. This cannot be undone.`}
+        message={`Your entry for ${formatDate(date, 'long')} will be removed. This can’t be undone.`}
         confirmLabel="Delete"
         onConfirm={() => deleteEntry(date).then(getWriteErrorMessage)}
         onClose={() => setIsDialogOpen(false)}

@@ -33,7 +33,7 @@ export function DiscardGuard({
     <ConfirmDialog
       isOpen={isDialogOpen}
       title="Discard changes?"
-      message="Your changes to this day have not been saved."
+      message="Your changes to this day haven’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onClose={() => setIsDialogOpen(false)}

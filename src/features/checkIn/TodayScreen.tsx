@@ -48,7 +48,8 @@ function TodayHeader(): ReactElement {
 export function TodayScreen(): ReactElement {
   const { adBanner } = useServices();
   const refreshToday = useRefreshToday();
-  const { draftStore, hasEntry } = useEntryDraft(useToday());
+  const today = useToday();
+  const { draftStore, hasEntry } = useEntryDraft(today);
 
   return (
     <Screen>
@@ -61,7 +62,12 @@ export function TodayScreen(): ReactElement {
           <AdSlot adBanner={adBanner} />
         </ScrollContent>
         <ActionDock>
-          <SaveButton draftStore={draftStore} hasEntry={hasEntry} getDate={refreshToday} />
+          <SaveButton
+            draftStore={draftStore}
+            hasEntry={hasEntry}
+            shownDate={today}
+            refreshDate={refreshToday}
+          />
         </ActionDock>
       </KeyboardAvoidingView>
     </Screen>

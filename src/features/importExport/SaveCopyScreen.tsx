@@ -31,7 +31,7 @@ export function SaveCopyScreen(): ReactElement {
       }
       return null;
     } catch {
-      return "Couldn't save the file there. Your journal is safe. Try another folder.";
+      return 'Couldn’t save the file there. Your journal is safe. Try another folder.';
     }
   });
 

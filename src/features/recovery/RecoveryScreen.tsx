@@ -5,10 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { DockedError } from '@/components/ui/DockedError';
-import { IconIllustration } from '@/components/ui/IconIllustration';
 import { ActionRow } from '@/components/ui/ListRow';
-import { MessageView } from '@/components/ui/MessageView';
-import { ActionDock, Screen, ScrollContent } from '@/components/ui/Screen';
 import { useSubmission } from '@/components/ui/useSubmission';
 import { getWriteErrorMessage } from '@/components/writeErrors';
 import { createJournal, type Journal } from '@/domain/journal';
@@ -17,6 +14,8 @@ import { useDateFormatter } from '@/state/dateContext';
 import { useServices } from '@/state/servicesContext';
 import type { JournalLoad } from '@/state/useJournalLoad';
 import { readBackupFile } from '@/storage/importFile';
+
+import { FailureScreen } from './FailureScreen';
 
 const RETRY_FAILED_MESSAGE =
   'It still won’t open. Closing Dayhue completely and opening it again can help.';
@@ -66,47 +65,46 @@ export function RecoveryScreen({
   }
 
   return (
-    <Screen>
-      <ScrollContent>
-        <MessageView
-          illustration={<IconIllustration icon="book-outline" />}
-          title="Your journal didn’t open"
-          message={
-            recoveryCopy
-              ? 'Nothing has been changed, and Dayhue has a safe copy on this phone. Try again, or restore the copy.'
-              : 'Nothing has been changed. This is often temporary, so try again first.'
-          }
-        />
-        <ListCard>
-          {recoveryCopy && (
-            <ActionRow
-              icon="shield-checkmark-outline"
-              title="Restore the copy"
-              description={describeJournal(recoveryCopy)}
-              onPress={() => submit(() => replaceWith(recoveryCopy))}
-            />
-          )}
+    <FailureScreen
+      icon="book-outline"
+      title="Your journal didn’t open"
+      message={
+        recoveryCopy
+          ? 'Nothing has been changed, and Dayhue has a safe copy on this phone. Try again, or restore the copy.'
+          : 'Nothing has been changed. This is often temporary, so try again first.'
+      }
+      actions={
+        <>
+          <DockedError message={errorMessage} />
+          <Button label="Try again" onPress={() => submit(retryLoad)} />
+        </>
+      }
+    >
+      <ListCard>
+        {recoveryCopy && (
           <ActionRow
-            icon="folder-open-outline"
-            title="Restore from a backup"
-            description="A file that you saved from Dayhue"
-            onPress={() => submit(pickBackup)}
+            icon="shield-checkmark-outline"
+            title="Restore the copy"
+            description={describeJournal(recoveryCopy)}
+            onPress={() => submit(() => replaceWith(recoveryCopy))}
           />
-          {!recoveryCopy && (
-            <ActionRow
-              tone="danger"
-              icon="refresh-outline"
-              title="Start over"
-              description="Begin with an empty journal"
-              onPress={() => setOpenDialog('startOver')}
-            />
-          )}
-        </ListCard>
-      </ScrollContent>
-      <ActionDock>
-        <DockedError message={errorMessage} />
-        <Button label="Try again" onPress={() => submit(retryLoad)} />
-      </ActionDock>
+        )}
+        <ActionRow
+          icon="folder-open-outline"
+          title="Restore from a backup"
+          description="A file that you saved from Dayhue"
+          onPress={() => submit(pickBackup)}
+        />
+        {!recoveryCopy && (
+          <ActionRow
+            tone="danger"
+            icon="refresh-outline"
+            title="Start over"
+            description="Begin with an empty journal"
+            onPress={() => setOpenDialog('startOver')}
+          />
+        )}
+      </ListCard>
       {backup && (
         <ConfirmDialog
           isOpen={openDialog === 'backup'}
@@ -122,7 +120,7 @@ export function RecoveryScreen({
       <ConfirmDialog
         isOpen={openDialog === 'startOver'}
         title="Start over?"
-        message="An empty journal takes the place of the one that didn’t open. This cannot be undone."
+        message="An empty journal takes the place of the one that didn’t open. This can’t be undone."
         requiredText="DELETE"
         confirmLabel="Erase and start over"
         onClose={closeDialog}
@@ -130,6 +128,6 @@ export function RecoveryScreen({
           if (wasConfirmed) submit(() => replaceWith(createJournal(clock.getTimestamp())));
         }}
       />
-    </Screen>
+    </FailureScreen>
   );
 }

@@ -41,7 +41,7 @@ export function DeleteAllEntriesCard(): ReactElement {
       <ConfirmDialog
         isOpen={dialog.isOpen}
         title="Delete all entries?"
-        message={`This deletes ${formatEntryCount(dialog.entryCount)} and cannot be undone. Your tags and settings stay.`}
+        message={`This deletes ${formatEntryCount(dialog.entryCount)} and can’t be undone. Your tags and settings stay.`}
         requiredText="DELETE"
         confirmLabel="Delete all"
         onConfirm={() => deleteAllEntries().then(getWriteErrorMessage)}

@@ -35,7 +35,7 @@ interface TagUsage {
 function describeDeletion(entryCount: number): string {
   return entryCount === 0
     ? 'No entries use this tag.'
-    : `This tag is used on ${formatEntryCount(entryCount)}. Deleting it keeps your check-ins and takes the tag off them.`;
+    : `This tag is used on ${formatEntryCount(entryCount)}. Deleting it removes only the tag, never an entry.`;
 }
 
 export function ManageTagsScreen(): ReactElement {
@@ -91,7 +91,7 @@ export function ManageTagsScreen(): ReactElement {
             />
           )}
         </Section>
-        <Section variant="label" title="Built in" detail="Cannot be renamed or deleted">
+        <Section variant="label" title="Built in" detail="Can’t be renamed or deleted">
           <ListCard>
             {tags
               .filter((tag) => tag.isPreset)

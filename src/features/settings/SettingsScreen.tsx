@@ -16,7 +16,7 @@ import { DeleteAllEntriesCard } from './DeleteAllEntriesCard';
 import { ThemeSection } from './ThemeSection';
 
 const ABOUT_DATA = [
-  "Your journal is stored on this device and included in your phone's system backup. There is no account, and no server receives it.",
+  'Your journal is stored on this device and included in its system backup. There is no account, and no server receives it.',
   'Dayhue saves a copy elsewhere only when you ask, in a folder that you pick.',
 ].join('\n\n');
 

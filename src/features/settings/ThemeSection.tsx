@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ErrorMessage } from '@/components/ui/ErrorMessage';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useSubmission } from '@/components/ui/useSubmission';
 import { getWriteErrorMessage } from '@/components/writeErrors';
 import type { ThemePreference } from '@/domain/journal';
 import { useJournal, useJournalActions } from '@/state/journalContext';
@@ -17,9 +16,11 @@ const THEME_OPTIONS = [
 export function ThemeSection(): ReactElement {
   const theme = useJournal((journal) => journal.settings.theme);
   const { setTheme } = useJournalActions();
-  const { submit, errorMessage } = useSubmission((nextTheme: ThemePreference) =>
-    setTheme(nextTheme).then(getWriteErrorMessage),
-  );
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function changeTheme(nextTheme: ThemePreference): void {
+    void setTheme(nextTheme).then(getWriteErrorMessage).then(setErrorMessage);
+  }
 
   return (
     <Section variant="label" title="Theme">
@@ -27,7 +28,7 @@ export function ThemeSection(): ReactElement {
         label="Theme"
         options={THEME_OPTIONS}
         selectedValue={theme}
-        onChange={submit}
+        onChange={changeTheme}
       />
       <ErrorMessage message={errorMessage} />
     </Section>

@@ -1,0 +1,24 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  /** Without it, a failed subtree renders nothing. */
+  renderFallback?: (retry: () => void) => ReactNode;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Neither keeps the error nor passes it on, so nothing from the journal can appear. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return this.props.renderFallback?.(() => this.setState({ hasError: false }));
+  }
+}
