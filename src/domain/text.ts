@@ -1,4 +1,4 @@
-import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
+import { collectGraphemes, countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const LINE_BREAK_RUN = /[\n\v\f\r\u0085\u2028\u2029]+/g;
 
@@ -7,8 +7,18 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
+/** Segments no further than the cut, so the cost does not depend on the length of `text`. */
 export function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : collectGraphemes(text).slice(0, maxLength).join('');
+  if (text.length <= maxLength) return text;
+
+  let characterCount = 0;
+  let endIndex = 0;
+  for (const character of splitGraphemes(text)) {
+    if (characterCount === maxLength) break;
+    characterCount += 1;
+    endIndex += character.length;
+  }
+  return text.slice(0, endIndex);
 }
 
 export function toSingleLine(text: string): string {
