@@ -1,7 +1,7 @@
 import { unparse } from 'papaparse';
 
-import { FORMULA_PATTERN, joinTagNames } from './import/spreadsheetCells';
 import type { Journal } from './journal';
+import { FORMULA_PATTERN, joinTagNames } from './spreadsheetCells';
 
 /** Excel reads a CSV file as UTF-8 only when it starts with this character. */
 const BYTE_ORDER_MARK = '\ufeff';

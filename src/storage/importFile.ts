@@ -1,6 +1,5 @@
 import {
   createFailure,
-  IMPORT_FILE_MAX_BYTES,
   type FixedErrorCode,
   type ImportFailure,
 } from '@/domain/import/importErrors';
@@ -24,8 +23,6 @@ const SIGNATURES: readonly { pattern: RegExp; code: FixedErrorCode }[] = [
 const SIGNATURE_LENGTH = 12;
 
 function decodeText(bytes: Uint8Array): string | ImportFailure {
-  if (bytes.length > IMPORT_FILE_MAX_BYTES) return createFailure('tooLarge');
-
   const prefix = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   const signature = SIGNATURES.find(({ pattern }) => pattern.test(prefix));
   if (signature) return createFailure(signature.code);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { getImportErrorMessage, IMPORT_FILE_MAX_BYTES } from '@/domain/import/importErrors';
+import { getImportErrorMessage } from '@/domain/import/importErrors';
 import { readBackupFile, readImportFile } from '@/storage/importFile';
 import { encodeJournal } from '@/storage/journalCodec';
 
@@ -29,7 +29,6 @@ describe('readImportFile', () => {
   test.each([
     ['an empty file', '', 'is empty'],
     ['only a byte order mark and spaces', '\ufeff \r\n', 'is empty'],
-    ['a file over the size limit', new Uint8Array(IMPORT_FILE_MAX_BYTES + 1), 'over 20 MB'],
     ['a JPEG', JPEG_BYTES, 'photo'],
     ['a PNG', encodeLatin1('\x89PNG\r\n\x1a\n'), 'photo'],
     ['a HEIC', encodeLatin1('\0\0\0\x18ftypheic'), 'photo'],
@@ -42,6 +41,7 @@ describe('readImportFile', () => {
     ['a truncated backup', BACKUP_TEXT.slice(0, -9), 'backup is cut short or damaged'],
     ['a backup with an invalid mood', BACKUP_TEXT.replace(',3,', ',9,'), 'damaged'],
     ['a backup from a newer version', NEWER_BACKUP_TEXT, 'newer version'],
+    ["another app's JSON with a schemaVersion", '{"schemaVersion":3,"moods":[]}', 'another app'],
     ['unrelated JSON', '{"name":"Ada"}', 'doesn’t recognize'],
     ['unrelated text', 'Dear diary', 'doesn’t recognize'],
     ['no date column', 'day,mood\n2026-01-01,3', 'no “date” column'],

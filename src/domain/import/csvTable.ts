@@ -1,5 +1,6 @@
 import { parse } from 'papaparse';
 
+import { parseDateText } from './dateText';
 import { createFailure, type ImportFailure } from './importErrors';
 import type { ParsedRow } from './importSource';
 
@@ -37,16 +38,39 @@ function removeSpacesBeforeQuotedCells(text: string, delimiter: string): string 
   return text.replace(new RegExp(quotedCell, 'gm'), '$1$2');
 }
 
+function createQuoteFailure(rowNumber: number): ImportFailure {
+  return { status: 'failed', error: { code: 'unmatchedQuote', rowNumber } };
+}
+
+/**
+ * Two stray quotes in different rows parse as one valid cell with line breaks. Such a cell has a
+ * line that reaches the cell's own column and has a date in the date column.
+ */
+function containsAnotherRow(
+  cell: string,
+  columnIndex: number,
+  dateIndex: number,
+  delimiter: string,
+): boolean {
+  if (!cell.includes('\n')) return false;
+  const isDate = (text = ''): boolean => typeof parseDateText(text) !== 'string';
+
+  return cell.split('\n').some((line, lineIndex) => {
+    const cells = line.split(delimiter);
+    // The first line starts at `columnIndex`, and the others at column 0.
+    return lineIndex === 0
+      ? dateIndex > columnIndex && isDate(cells[dateIndex - columnIndex])
+      : cells.length > Math.max(columnIndex, 1) && isDate(cells[dateIndex]);
+  });
+}
+
 function parseTable(text: string, delimiter: string, headerIndex: number): TableResult {
   const { data, errors } = parse<string[]>(removeSpacesBeforeQuotedCells(text, delimiter), {
     delimiter,
     newline: '\n',
   });
   // An unmatched quote absorbs the rows after it, so skipping one row would hide the loss.
-  if (errors[0]) {
-    const rowNumber = (errors[0].row ?? 0) + 1;
-    return { status: 'failed', error: { code: 'unmatchedQuote', rowNumber } };
-  }
+  if (errors[0]) return createQuoteFailure((errors[0].row ?? 0) + 1);
 
   const columnNames = data[headerIndex] ?? [];
   const table: CsvTable = {
@@ -55,7 +79,13 @@ function parseTable(text: string, delimiter: string, headerIndex: number): Table
     rows: data.slice(headerIndex + 1),
     firstRowNumber: headerIndex + 2,
   };
-  return { status: 'read', table };
+  const dateIndex = findColumn(table, 'fulldate', 'date');
+  const mergedRowIndex = table.rows.findIndex((cells) =>
+    cells.some((cell, columnIndex) => containsAnotherRow(cell, columnIndex, dateIndex, delimiter)),
+  );
+  return mergedRowIndex === -1
+    ? { status: 'read', table }
+    : createQuoteFailure(table.firstRowNumber + mergedRowIndex);
 }
 
 /**
@@ -83,6 +113,13 @@ export function readCsvTable(csvText: string): TableResult {
 /** Returns the column index for the first of `keys` that the header has, or -1. */
 export function findColumn(table: CsvTable, ...keys: string[]): number {
   return keys.map((key) => table.columnKeys.indexOf(key)).find((index) => index !== -1) ?? -1;
+}
+
+/** Returns the headers of the named columns that are not in `knownIndexes`. */
+export function listUnusedColumns(table: CsvTable, knownIndexes: readonly number[]): string[] {
+  return table.columnNames
+    .map((name) => name.trim())
+    .filter((name, index) => name !== '' && !knownIndexes.includes(index));
 }
 
 /** Returns the trimmed cell, or '' when the column or the cell is absent. */

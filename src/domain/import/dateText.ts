@@ -4,7 +4,7 @@ import type { SkipReason } from './importErrors';
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The date that a text denotes in each order. At least one is not null. */
-export type DateReadings = Readonly<Record<DateOrder, DateKey | null>>;
+export type DateCandidates = Readonly<Record<DateOrder, DateKey | null>>;
 
 /** An earlier year is a typing error. */
 const EARLIEST_DATE = '1900-01-01';
@@ -35,13 +35,16 @@ function buildDateKey(year = '', month = '', day = ''): DateKey | null {
   return isDateKey(date) && date >= EARLIEST_DATE ? date : null;
 }
 
-function toReadings(dayFirst: DateKey | null, monthFirst = dayFirst): DateReadings | SkipReason {
+function toCandidates(
+  dayFirst: DateKey | null,
+  monthFirst = dayFirst,
+): DateCandidates | SkipReason {
   return dayFirst === null && monthFirst === null ? 'invalidDate' : { dayFirst, monthFirst };
 }
 
-function parseNamedMonth(year?: string, monthName = '', day?: string): DateReadings | SkipReason {
+function parseNamedMonth(year?: string, monthName = '', day?: string): DateCandidates | SkipReason {
   const month = MONTH_BY_NAME.get(monthName.toLowerCase());
-  return month === undefined ? 'unknownMonthName' : toReadings(buildDateKey(year, month, day));
+  return month === undefined ? 'unknownMonthName' : toCandidates(buildDateKey(year, month, day));
 }
 
 export function hasFullYear(dateText: string): boolean {
@@ -49,16 +52,16 @@ export function hasFullYear(dateText: string): boolean {
 }
 
 /** Reads the date as written, ignoring a leading weekday and a trailing time or offset. */
-export function parseDateText(dateText: string): DateReadings | SkipReason {
+export function parseDateText(dateText: string): DateCandidates | SkipReason {
   const text = dateText.trim().replace(WEEKDAY_PREFIX, '').replace(TIME_SUFFIX, '');
   if (text === '') return 'missingDate';
 
   let match = YEAR_FIRST.exec(text);
-  if (match) return toReadings(buildDateKey(match[1], match[2], match[3]));
+  if (match) return toCandidates(buildDateKey(match[1], match[2], match[3]));
 
   match = YEAR_LAST.exec(text);
   if (match) {
-    return toReadings(
+    return toCandidates(
       buildDateKey(match[3], match[2], match[1]),
       buildDateKey(match[3], match[1], match[2]),
     );

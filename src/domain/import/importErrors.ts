@@ -44,7 +44,8 @@ const FIXED_MESSAGES = {
   tooManyMoodNames:
     'The “mood” column has too many different values to be a mood export. Check that it holds moods, not notes.',
   noRows: 'This file has no entries. Check that the export covers the days you want.',
-  newerVersion: 'This backup is from a newer version of Dayhue. Update the app and try again.',
+  newerVersion:
+    'This file is from another app or a newer version of Dayhue. If it’s a Dayhue backup, update the app and try again.',
   damagedBackup: 'This backup is cut short or damaged. Choose another copy if you have one.',
   notBackup: 'This isn’t a Dayhue backup. Look for a file whose name starts with “dayhue-backup”.',
 };

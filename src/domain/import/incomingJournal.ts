@@ -1,6 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
-import type { DateKey } from '../dateKey';
+import { shiftDate, type DateKey } from '../dateKey';
 import type { Entry, Tag } from '../journal';
 import type { Mood } from '../mood';
 import { getTagNameKey, normalizeTagName, TAG_NAME_MAX_LENGTH } from '../tags';
@@ -10,9 +8,16 @@ import type { ImportAnswers, ImportRecord, ImportSource, RecordSource } from './
 import { joinNotes, shortenNote } from './notes';
 
 /** An entry can precede its date after travel west. A date further ahead is a typing error. */
-const FUTURE_TOLERANCE_DAYS = 2;
+const FUTURE_TOLERANCE_DAYS = 1;
 
-/** A source as entries and tags. Except in a backup, a tag's ID is provisional: its name key. */
+export interface ImportContext {
+  readonly today: DateKey;
+  /** The creation time of new entries and tags. */
+  readonly timestamp: number;
+  readonly generateId: () => string;
+}
+
+/** A source as entries and tags. A backup keeps its tag IDs, and other sources get new ones. */
 export interface IncomingJournal {
   /** At most one per date, in ascending date order. */
   readonly entries: readonly Entry[];
@@ -23,7 +28,7 @@ export interface IncomingJournal {
   readonly skippedRows: readonly SkippedRow[];
 }
 
-interface Day {
+interface DayRecords {
   readonly records: ImportRecord[];
   moodSum: number;
 }
@@ -31,88 +36,93 @@ interface Day {
 function groupByDate(
   source: RecordSource,
   answers: ImportAnswers,
-  timestamp: number,
-): { dayByDate: Map<DateKey, Day>; skippedRows: SkippedRow[] } {
-  const latestTime = new Date(timestamp + FUTURE_TOLERANCE_DAYS * millisecondsInDay);
-  const latestDate = latestTime.toISOString().slice(0, 10);
+  today: DateKey,
+): { recordsByDate: Map<DateKey, DayRecords>; skippedRows: SkippedRow[] } {
+  const latestDate = shiftDate(today, FUTURE_TOLERANCE_DAYS);
   const dateOrder = source.questions.dateOrder ? answers.dateOrder : source.detectedDateOrder;
-  const dayByDate = new Map<DateKey, Day>();
+  const recordsByDate = new Map<DateKey, DayRecords>();
   // Keyed by row number, because one Pixels row can yield several records.
   const skippedRowByNumber = new Map(source.skippedRows.map((row) => [row.rowNumber, row]));
 
-  for (const { record, readings, mood } of source.records) {
-    const date = dateOrder ? readings[dateOrder] : (readings.dayFirst ?? readings.monthFirst);
+  for (const { record, candidates, mood } of source.records) {
+    const date = dateOrder ? candidates[dateOrder] : (candidates.dayFirst ?? candidates.monthFirst);
     if (date === null || date > latestDate) {
       const { rowNumber } = record;
       const reason = date === null ? 'otherDateOrder' : 'futureDate';
       skippedRowByNumber.set(rowNumber, { rowNumber, reason });
       continue;
     }
-    const day = dayByDate.get(date) ?? { records: [], moodSum: 0 };
+    const day = recordsByDate.get(date) ?? { records: [], moodSum: 0 };
     day.records.push(record);
     day.moodSum += typeof mood === 'string' ? (answers.moodByName.get(mood) as Mood) : mood;
-    dayByDate.set(date, day);
+    recordsByDate.set(date, day);
   }
 
   const skippedRows = [...skippedRowByNumber.values()];
   skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
-  return { dayByDate, skippedRows };
+  return { recordsByDate, skippedRows };
 }
 
 interface TagCollector {
-  readonly tagById: ReadonlyMap<string, Tag>;
+  readonly tagByNameKey: ReadonlyMap<string, Tag>;
   readonly shortenedTagIds: ReadonlySet<string>;
   collectTagIds: (records: readonly ImportRecord[]) => string[];
 }
 
 /** Normalizes each distinct spelling once. The first spelling of a name becomes the tag's name. */
-function createTagCollector(timestamp: number): TagCollector {
-  const tagById = new Map<string, Tag>();
+function createTagCollector({ timestamp, generateId }: ImportContext): TagCollector {
+  const tagByNameKey = new Map<string, Tag>();
   const shortenedTagIds = new Set<string>();
   const idBySpelling = new Map<string, string>();
 
-  function addSpelling(spelling: string): string {
+  function addSpelling(spelling: string): string | null {
     const fullName = normalizeTagName(spelling);
+    if (fullName === '') return null;
+
     const name = truncateText(fullName, TAG_NAME_MAX_LENGTH).trimEnd();
-    const id = getTagNameKey(name);
-    idBySpelling.set(spelling, id);
-    if (name !== fullName) shortenedTagIds.add(id);
-    if (id !== '' && !tagById.has(id)) {
-      tagById.set(id, { id, name, isPreset: false, createdAt: timestamp });
-    }
-    return id;
+    const nameKey = getTagNameKey(name);
+    const tag = tagByNameKey.get(nameKey) ?? {
+      id: generateId(),
+      name,
+      isPreset: false,
+      createdAt: timestamp,
+    };
+    tagByNameKey.set(nameKey, tag);
+    idBySpelling.set(spelling, tag.id);
+    if (name !== fullName) shortenedTagIds.add(tag.id);
+    return tag.id;
   }
 
   function collectTagIds(records: readonly ImportRecord[]): string[] {
     const tagIds = new Set<string>();
     for (const record of records) {
       for (const spelling of record.tagNames) {
-        tagIds.add(idBySpelling.get(spelling) ?? addSpelling(spelling));
+        const id = idBySpelling.get(spelling) ?? addSpelling(spelling);
+        if (id !== null) tagIds.add(id);
       }
     }
-    tagIds.delete('');
     return Array.from(tagIds);
   }
 
-  return { tagById, shortenedTagIds, collectTagIds };
-}
-
-function compareRecords(first: ImportRecord, second: ImportRecord): number {
-  return first.time - second.time || first.rowNumber - second.rowNumber;
+  return { tagByNameKey, shortenedTagIds, collectTagIds };
 }
 
 function combineRecords(
   source: RecordSource,
   answers: ImportAnswers,
-  timestamp: number,
+  context: ImportContext,
 ): IncomingJournal {
-  const { dayByDate, skippedRows } = groupByDate(source, answers, timestamp);
-  const { tagById, shortenedTagIds, collectTagIds } = createTagCollector(timestamp);
+  const { today, timestamp } = context;
+  const { recordsByDate, skippedRows } = groupByDate(source, answers, today);
+  const { tagByNameKey, shortenedTagIds, collectTagIds } = createTagCollector(context);
   const mergedDates = new Set<DateKey>();
   const shortenedNoteDates = new Set<DateKey>();
+  const rowDirection = source.isNewestFirst ? -1 : 1;
+  const compareRecords = (first: ImportRecord, second: ImportRecord): number =>
+    first.time - second.time || rowDirection * (first.rowNumber - second.rowNumber);
 
-  const entries = [...dayByDate.keys()].sort().map((date): Entry => {
-    const { records, moodSum } = dayByDate.get(date) as Day;
+  const entries = [...recordsByDate.keys()].sort().map((date): Entry => {
+    const { records, moodSum } = recordsByDate.get(date) as DayRecords;
     records.sort(compareRecords);
     const fullNote = joinNotes(records.map((record) => record.note));
     const note = shortenNote(fullNote);
@@ -128,7 +138,7 @@ function combineRecords(
     };
   });
 
-  const tags = [...tagById.values()];
+  const tags = [...tagByNameKey.values()];
   return { entries, tags, mergedDates, shortenedNoteDates, shortenedTagIds, skippedRows };
 }
 
@@ -136,9 +146,9 @@ function combineRecords(
 export function toIncomingJournal(
   source: ImportSource,
   answers: ImportAnswers,
-  timestamp: number,
+  context: ImportContext,
 ): IncomingJournal {
-  if (source.format !== 'backup') return combineRecords(source, answers, timestamp);
+  if (source.format !== 'backup') return combineRecords(source, answers, context);
   return {
     entries: source.journal.entries,
     tags: source.journal.tags,

@@ -11,19 +11,17 @@ interface TagMerge {
   readonly idByIncomingId: ReadonlyMap<string, string>;
 }
 
-/**
- * Matches each incoming tag by ID, then by name, and adds the most used of the others up to the
- * limit. `generateId` is null for a backup, whose IDs are real: only then do IDs match and persist.
- */
+/** Matches each incoming tag by ID, then by name, and adds the most used of the others up to the limit. */
 export function mergeTags(
   journalTags: readonly Tag[],
   incomingTags: readonly Tag[],
   usageCountById: ReadonlyMap<string, number>,
-  generateId: (() => string) | null,
 ): TagMerge {
   const idByNameKey = new Map(journalTags.map((tag) => [getTagNameKey(tag.name), tag.id]));
-  const backupTagById = new Map(generateId ? [] : incomingTags.map((tag) => [tag.id, tag]));
-  const sharedIds = new Set(journalTags.map(({ id }) => id).filter((id) => backupTagById.has(id)));
+  const incomingTagById = new Map(incomingTags.map((tag) => [tag.id, tag]));
+  const sharedIds = new Set(
+    journalTags.map(({ id }) => id).filter((id) => incomingTagById.has(id)),
+  );
   const findMatchingId = (tag: Tag): string | undefined =>
     sharedIds.has(tag.id) ? tag.id : idByNameKey.get(getTagNameKey(tag.name));
 
@@ -32,16 +30,15 @@ export function mergeTags(
   const rankedTags = [...unmatchedTags].sort(
     (first, second) => getUsageCount(second) - getUsageCount(first),
   );
-  const freeSlotCount = Math.max(0, CUSTOM_TAG_LIMIT - getCustomTags(journalTags).length);
-  const admittedTags = new Set(rankedTags.slice(0, freeSlotCount));
+  const remainingTagCount = Math.max(0, CUSTOM_TAG_LIMIT - getCustomTags(journalTags).length);
+  const selectedTags = new Set(rankedTags.slice(0, remainingTagCount));
 
   const newTags: Tag[] = [];
   for (const tag of unmatchedTags) {
-    // An edited backup can repeat a name, so an admitted tag can match one just added.
-    if (!admittedTags.has(tag) || findMatchingId(tag) !== undefined) continue;
-    const id = generateId ? generateId() : tag.id;
-    newTags.push({ ...tag, id, isPreset: false });
-    idByNameKey.set(getTagNameKey(tag.name), id);
+    // An edited backup can repeat a name, so a selected tag can match one just added.
+    if (!selectedTags.has(tag) || findMatchingId(tag) !== undefined) continue;
+    newTags.push({ ...tag, isPreset: false });
+    idByNameKey.set(getTagNameKey(tag.name), tag.id);
   }
 
   const idByIncomingId = new Map<string, string>();
@@ -53,7 +50,7 @@ export function mergeTags(
   // Each installation creates the presets anew, so a backup restores their creation time.
   const existingTags = journalTags.map((tag) => ({
     ...tag,
-    createdAt: backupTagById.get(tag.id)?.createdAt ?? tag.createdAt,
+    createdAt: incomingTagById.get(tag.id)?.createdAt ?? tag.createdAt,
   }));
   return {
     tags: [...existingTags, ...newTags],

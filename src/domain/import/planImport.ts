@@ -8,13 +8,11 @@ import {
   type ImportFormat,
   type ImportSource,
 } from './importSource';
-import { toIncomingJournal } from './incomingJournal';
+import { toIncomingJournal, type ImportContext } from './incomingJournal';
 import { mergeTags } from './mergeTags';
 
-export interface ImportOptions {
+export interface ImportOptions extends ImportContext {
   readonly replaceExistingDays: boolean;
-  readonly timestamp: number;
-  readonly generateId: () => string;
 }
 
 export interface ImportPreview {
@@ -37,7 +35,7 @@ export interface ImportPreview {
   readonly shortenedTagCount: number;
   /** In row order. */
   readonly skippedRows: readonly SkippedRow[];
-  /** The columns of a spreadsheet that the import does not read. */
+  /** The CSV columns or JSON fields that the import does not read. */
   readonly unusedColumnNames: readonly string[];
 }
 
@@ -96,13 +94,13 @@ export function planImport(
   journal: Journal,
   source: ImportSource,
   answers: ImportAnswers,
-  { replaceExistingDays, timestamp, generateId }: ImportOptions,
+  { replaceExistingDays, ...context }: ImportOptions,
 ): ImportPlan {
   if (!areQuestionsAnswered(source.questions, answers)) {
     throw new Error('answers must cover every unknown mood name and the date order');
   }
   const isBackup = source.format === 'backup';
-  const incoming = toIncomingJournal(source, answers, timestamp);
+  const incoming = toIncomingJournal(source, answers, context);
   const entryByDate = new Map<DateKey, Entry>();
   for (const entry of journal.entries) entryByDate.set(entry.date, entry);
 
@@ -114,7 +112,6 @@ export function planImport(
     journal.tags,
     importedTags,
     usageCountById,
-    isBackup ? null : generateId,
   );
 
   const writtenEntries: Entry[] = [];

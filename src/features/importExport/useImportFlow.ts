@@ -63,6 +63,7 @@ export function useImportFlow(): ImportFlow {
   function getOptions({ replaceExistingDays }: ImportRequest): ImportOptions {
     return {
       replaceExistingDays,
+      today: clock.getToday(),
       timestamp: clock.getTimestamp(),
       generateId: idGenerator.generateId,
     };

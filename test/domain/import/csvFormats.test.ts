@@ -72,7 +72,39 @@ describe('spreadsheet', () => {
   });
 });
 
+describe('stray quotes in two rows', () => {
+  test.each([
+    ['last', 'date,mood,note\n2026-01-01,3,"Big day\n2026-01-02,4,x\n2026-01-03,5,bought a 27"'],
+    ['second', 'date;note;mood\n1.1.2026;"Big day;3\n2.1.2026;bought a 27";4'],
+    ['first', 'note,date,mood\n"Big day,2026-01-01,3\nbought a 27",2026-01-02,4'],
+  ])('are reported when the note is the %s column', (_position, text) => {
+    expect(readError(text)).toEqual({ code: 'unmatchedQuote', rowNumber: 2 });
+  });
+
+  test.each(['2026-02-01', '2026-02-01, dentist', 'tea, cake, jam'])(
+    'are not reported for a note with the line "%s"',
+    (line) => {
+      const { days } = importText(buildSpreadsheet(`2026-01-01,3,"Plans:\n${line}",Food`));
+
+      expect(days).toEqual([['2026-01-01', 3, ['Food'], `Plans: ${line}`]]);
+    },
+  );
+});
+
 describe('Daylio', () => {
+  test("names the unread columns that are not Daylio's own", () => {
+    const text =
+      'full_date,weekday,mood,activities,scales,tags,comment\n2026-01-01,,good,,,Food,Hi';
+
+    expect(importText(text).preview.unusedColumnNames).toEqual(['tags', 'comment']);
+  });
+
+  test('joins the notes of one minute from the last row to the first', () => {
+    const text = buildDaylioExport('2026-01-01,8:00,rad,,,Second', '2026-01-01,8:00,rad,,,First');
+
+    expect(importText(text).journal.entries[0].note).toBe('First · Second');
+  });
+
   test('asks about a custom mood that has the name of a Dayhue face', () => {
     const { questions } = readSource(buildDaylioExport('2026-01-01,8:00,great,,,'));
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { planImport } from '@/domain/import/planImport';
 import { readImportFile } from '@/storage/importFile';
 
-import { buildJournal, TIMESTAMP } from '../../support/builders';
+import { buildJournal, TIMESTAMP, TODAY } from '../../support/builders';
 
 let idCount = 0;
 
@@ -43,6 +43,7 @@ export function importText(
     { moodByName: new Map(Object.entries(moods)), dateOrder },
     {
       replaceExistingDays: false,
+      today: TODAY,
       timestamp: TIMESTAMP,
       generateId: () => `generated-${++idCount}`,
       ...options,

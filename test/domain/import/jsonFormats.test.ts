@@ -1,6 +1,6 @@
 import { shiftDate } from '@/domain/dateKey';
 
-import { importText } from './importHelpers';
+import { importText, readError } from './importHelpers';
 
 const FIRST_DATE = '2026-01-01';
 
@@ -14,6 +14,27 @@ function listMoods({ days }) {
 
 describe('Pixels', () => {
   const validItem = { date: FIRST_DATE, type: 'Mood', scores: [3] };
+
+  test('reads a note field and plain tag names', () => {
+    const { days } = importJson([{ date: FIRST_DATE, mood: 4, note: 'Hello', tags: ['run'] }]);
+
+    expect(days).toEqual([[FIRST_DATE, 4, ['run'], 'Hello']]);
+  });
+
+  test('names the fields that it does not read', () => {
+    const { preview } = importJson([{ ...validItem, emotions: [], comment: 'Hello' }]);
+
+    expect(preview.unusedColumnNames).toEqual(['comment']);
+  });
+
+  test.each([{ tags: 'run' }, { tags: [{ name: 'run' }] }, { notes: ['Hello'] }])(
+    'refuses a list with %j',
+    (fields) => {
+      const text = JSON.stringify([{ ...validItem, ...fields }]);
+
+      expect(readError(text)).toEqual({ code: 'unknownFormat' });
+    },
+  );
 
   test('counts a day with several scores as merged', () => {
     expect(importJson([{ ...validItem, scores: [1, 2] }]).preview.mergedDayCount).toBe(1);

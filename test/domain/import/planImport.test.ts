@@ -137,12 +137,12 @@ test.each([false, true])(
   },
 );
 
-test('a date more than two days ahead is skipped and listed in row order', () => {
-  const rows = [`${shiftDate(TODAY, 3)},3`, `${shiftDate(TODAY, 2)},3`, `${DATE},9`];
+test('a date more than one day ahead is skipped and listed in row order', () => {
+  const rows = [`${shiftDate(TODAY, 2)},3`, `${shiftDate(TODAY, 1)},3`, `${DATE},9`];
 
   const { days, preview } = importRows(rows);
 
-  expect(days.map(([date]) => date)).toEqual([shiftDate(TODAY, 2)]);
+  expect(days.map(([date]) => date)).toEqual([shiftDate(TODAY, 1)]);
   expect(preview.skippedRows).toEqual([
     { rowNumber: 2, reason: 'futureDate' },
     { rowNumber: 4, reason: 'invalidMoodNumber' },

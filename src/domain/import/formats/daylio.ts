@@ -1,9 +1,10 @@
 import type { Mood } from '../../mood';
-import { findColumn, getCell, parseRows, type CsvTable } from '../csvTable';
+import { splitOnPipes } from '../../spreadsheetCells';
+import { findColumn, getCell, listUnusedColumns, parseRows, type CsvTable } from '../csvTable';
 import { hasFullYear, parseClockTime } from '../dateText';
-import { createRecordSource, type SourceResult } from '../importSource';
+import type { SourceResult } from '../importSource';
 import { joinNotes } from '../notes';
-import { splitOnPipes } from '../spreadsheetCells';
+import { createRecordSource } from '../recordSource';
 
 const DEFAULT_MOOD_BY_NAME = new Map<string, Mood>([
   ['rad', 5],
@@ -12,6 +13,19 @@ const DEFAULT_MOOD_BY_NAME = new Map<string, Mood>([
   ['bad', 2],
   ['awful', 1],
 ]);
+
+/** Daylio's own columns except the note. The preview reports any other column as left out. */
+const DAYLIO_COLUMN_KEYS = [
+  'fulldate',
+  'year',
+  'date',
+  'weekday',
+  'time',
+  'mood',
+  'activities',
+  'scales',
+  'notetitle',
+];
 
 // Only known elements are removed, so that a note such as "a < b > c" keeps its text.
 const BLOCK_ELEMENT = /<\/?(?:br|p|div|ul|ol|li)\s*\/?>/gi;
@@ -71,5 +85,10 @@ export function parseDaylio(table: CsvTable): SourceResult {
       tagNames: splitOnPipes(getCell(cells, activitiesIndex)),
     };
   });
-  return createRecordSource('daylio', rows);
+
+  const unusedColumnNames = listUnusedColumns(table, [
+    ...DAYLIO_COLUMN_KEYS.map((key) => findColumn(table, key)),
+    noteIndex,
+  ]);
+  return createRecordSource('daylio', rows, { unusedColumnNames, isNewestFirst: true });
 }

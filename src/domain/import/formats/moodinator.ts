@@ -1,8 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Mood } from '../../mood';
-import { createRecordSource, type ParsedRow, type SourceResult } from '../importSource';
+import type { ParsedRow, SourceResult } from '../importSource';
 import { toArray, toNumber, toObject, toText, type JsonObject } from '../jsonValues';
+import { createRecordSource } from '../recordSource';
 
 /** Indexed by the rating on the scale where 0 is best and 10 is worst. */
 const MOOD_BY_RATING: readonly Mood[] = [5, 5, 4, 4, 3, 3, 2, 2, 1, 1, 1];

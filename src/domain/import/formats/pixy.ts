@@ -1,6 +1,7 @@
 import type { Mood } from '../../mood';
-import { createRecordSource, type ParsedRow, type SourceResult } from '../importSource';
+import type { ParsedRow, SourceResult } from '../importSource';
 import { isJsonObject, toArray, toObject, toText, type JsonObject } from '../jsonValues';
+import { createRecordSource } from '../recordSource';
 
 const MOOD_BY_RATING = new Map<string, Mood>([
   ['extremely_bad', 1],

@@ -1,8 +1,9 @@
 import { isMood, MOOD_NAMES, MOODS } from '../../mood';
-import { findColumn, getCell, parseRows, type CsvTable } from '../csvTable';
+import { splitOnPipes, unescapeFormula } from '../../spreadsheetCells';
+import { findColumn, getCell, listUnusedColumns, parseRows, type CsvTable } from '../csvTable';
 import { parseClockTime, parseTimeSuffix } from '../dateText';
-import { createRecordSource, type SourceResult } from '../importSource';
-import { splitOnPipes, unescapeFormula } from '../spreadsheetCells';
+import type { SourceResult } from '../importSource';
+import { createRecordSource } from '../recordSource';
 
 const MOOD_BY_NAME = new Map(MOODS.map((mood) => [MOOD_NAMES[mood].toLowerCase(), mood]));
 const NUMBER_PATTERN = /^[+-]?\d+(?:[.,]\d+)?$/;
@@ -40,8 +41,6 @@ export function parseSpreadsheet(table: CsvTable): SourceResult {
   });
 
   const usedIndexes = [dateIndex, timeIndex, moodIndex, noteIndex, tagsIndex];
-  const unusedColumnNames = table.columnNames
-    .map((name) => name.trim())
-    .filter((name, index) => name !== '' && !usedIndexes.includes(index));
-  return createRecordSource('spreadsheet', rows, unusedColumnNames);
+  const unusedColumnNames = listUnusedColumns(table, usedIndexes);
+  return createRecordSource('spreadsheet', rows, { unusedColumnNames });
 }
