@@ -78,7 +78,7 @@ export function MoodPicker({ label, selectedMood, onChange }: MoodPickerProps): 
   const otherFacesState = selectedMood === null ? 'idle' : 'unselected';
 
   return (
-    <Card role="radiogroup" aria-label={label} className="flex-row px-2.5">
+    <Card collapsable={false} role="radiogroup" aria-label={label} className="flex-row px-2.5">
       {MOODS.map((mood) => (
         <MoodOption
           key={mood}

@@ -30,17 +30,30 @@ export interface DateFormatter {
   formatWeekday: (weekday: Weekday, style: WeekdayStyle) => string;
 }
 
+const FALLBACK_LANGUAGE_TAG = 'en';
+
+function createFormat(
+  languageTag: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+}
+
+/** Hermes ignores the `calendar` option, and Persian or Islamic months would mislabel the grid. */
+function hasGregorianMonths(languageTag: string): boolean {
+  const format = createFormat(languageTag, { month: 'numeric' });
+  return format.format(Date.parse('2023-01-01')) === format.format(Date.parse('2023-01-31'));
+}
+
 /** Creates each `Intl.DateTimeFormat` once, on first use: construction is slow in Hermes. */
-export function createDateFormatter(languageTag: string): DateFormatter {
+export function createDateFormatter(deviceLanguageTag: string): DateFormatter {
+  const languageTag = hasGregorianMonths(deviceLanguageTag)
+    ? deviceLanguageTag
+    : FALLBACK_LANGUAGE_TAG;
   const formats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   function formatDate(date: DateKey, style: DateStyle): string {
-    // Date keys are Gregorian, so a locale's own calendar would mislabel the month grid.
-    formats[style] ??= new Intl.DateTimeFormat(languageTag, {
-      ...DATE_STYLES[style],
-      calendar: 'gregory',
-      timeZone: 'UTC',
-    });
+    formats[style] ??= createFormat(languageTag, DATE_STYLES[style]);
     return formats[style].format(Date.parse(date));
   }
 

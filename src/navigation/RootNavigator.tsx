@@ -51,7 +51,12 @@ export function RootNavigator(): ReactElement {
           component={DayEditorScreen}
           options={{ presentation: 'modal' }}
         />
-        <Stack.Screen name="Year" component={YearScreen} />
+        {/* A swipe to the right shows the previous year, so only the edge swipe goes back. */}
+        <Stack.Screen
+          name="Year"
+          component={YearScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="TagDetail" component={TagDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ManageTags" component={ManageTagsScreen} />

@@ -27,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
+      collapsable={false}
       accessibilityRole={ROLES.bar}
       className="flex-row border-t border-border bg-surface"
       style={{ paddingHorizontal, paddingBottom: insets.bottom }}
@@ -47,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               navigation.navigate(route.name, route.params);
             }}
             className="flex-1 items-center justify-center gap-0.5"
-            style={{ height: layout.tabBarHeight }}
+            style={{ minHeight: layout.tabBarHeight }}
           >
             <View
               className={`h-[30px] w-[60px] items-center justify-center rounded-full ${isSelected ? 'bg-primarySoft' : 'bg-surface'}`}

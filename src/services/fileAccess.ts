@@ -23,17 +23,18 @@ async function pickFile(maxByteCount: number): Promise<PickFileResult> {
   const { assets } = await getDocumentAsync({
     // Android reports many different types for a CSV file.
     type: '*/*',
-    // The iOS picker always makes a copy. A second one would leave the first behind.
-    copyToCacheDirectory: Platform.OS === 'android',
+    // Android would copy a file of any size on its main thread. iOS would leave a second copy.
+    copyToCacheDirectory: false,
   });
   if (!assets?.[0]) return { status: 'cancelled' };
 
-  const cachedCopy = new File(assets[0].uri);
+  const file = new File(assets[0].uri);
   try {
-    if (cachedCopy.size > maxByteCount) return { status: 'tooLarge' };
-    return { status: 'picked', bytes: await cachedCopy.bytes() };
+    if (file.size > maxByteCount) return { status: 'tooLarge' };
+    return { status: 'picked', bytes: await file.bytes() };
   } finally {
-    cachedCopy.delete();
+    // The iOS picker returns a temporary copy. The Android picker returns the user's own file.
+    if (Platform.OS === 'ios') file.delete();
   }
 }
 

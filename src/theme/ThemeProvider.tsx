@@ -1,5 +1,6 @@
 import './global.css';
 
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useColorScheme } from 'nativewind';
@@ -8,9 +9,10 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { ColorSchemeContext } from './ColorSchemeContext';
 import { palettes } from './tokens';
 
-/** Passes NativeWind's color scheme to the palette, the status bar and the native root view. */
+/** Passes NativeWind's color scheme to the palette, the system bars and the native root view. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const { colorScheme = 'light' } = useColorScheme();
+  const barStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     void setBackgroundColorAsync(palettes[colorScheme].background);
@@ -18,7 +20,8 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ColorSchemeContext value={colorScheme}>
-      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       {children}
     </ColorSchemeContext>
   );

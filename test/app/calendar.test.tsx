@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -71,6 +72,12 @@ describe('months', () => {
 
     expect(getHeading('January 2027')).toBeOnTheScreen();
     expect(getButton('Next month')).toBeDisabled();
+  });
+
+  test('a screen reader announces the new month', async () => {
+    await openCalendar([decemberEntry]);
+    await pressButtons('Previous month');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('December 2026');
   });
 
   test('a swipe to the right shows the previous month', async () => {

@@ -50,3 +50,18 @@ test.each([
 test('a locale with another calendar still shows the Gregorian year', () => {
   expect(createDateFormatter('th-TH').formatDate('2027-01-24', 'monthYear')).toContain('2027');
 });
+
+test('falls back to English where the engine keeps the Persian calendar', () => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (languageTag, options) =>
+        new DateTimeFormat(languageTag, { ...options, calendar: undefined }),
+    );
+
+  const label = createDateFormatter('fa-IR').formatDate('2027-01-24', 'monthYear');
+  constructorSpy.mockRestore();
+
+  expect(label).toBe('January 2027');
+});

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { deviceFileAccess } from '@/services/fileAccess';
 import { deviceRecoveryFiles } from '@/services/recoveryFiles';
@@ -55,19 +56,22 @@ describe('set-aside files', () => {
 });
 
 describe('picking a file', () => {
+  beforeEach(() => {
+    files.set('picked/moods.csv', '12345');
+    getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'picked/moods.csv' }] });
+  });
+
   test.each([
     [5, 'picked'],
     [4, 'tooLarge'],
-  ])(
-    'with a limit of %i bytes is %s, and deletes the cached copy',
-    async (maxByteCount, status) => {
-      files.set('cache/moods.csv', '12345');
-      getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'cache/moods.csv' }] });
+  ])('of 5 bytes with a limit of %i is %s', async (maxByteCount, status) => {
+    expect(await deviceFileAccess.pickFile(maxByteCount)).toMatchObject({ status });
+  });
 
-      expect(await deviceFileAccess.pickFile(maxByteCount)).toMatchObject({ status });
-      expect(files.size).toBe(0);
-    },
-  );
+  test("deletes the picker's copy on iOS, and never the original on Android", async () => {
+    await deviceFileAccess.pickFile(5);
+    expect(files.has('picked/moods.csv')).toBe(Platform.OS === 'android');
+  });
 });
 
 describe('saving a file', () => {

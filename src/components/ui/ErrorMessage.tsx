@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { announceMessage } from './screenReader';
+import { announceMessage } from './announceMessage';
 
 export function ErrorMessage({ message }: { message: string | null }): ReactElement | null {
   useEffect(() => {

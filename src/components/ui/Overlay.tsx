@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-
-import { captureFocus } from './screenReader';
 
 export interface OverlayProps {
   title: string;
@@ -19,13 +17,7 @@ export interface OverlayProps {
 function ClosedListener({ onClosed }: Pick<OverlayProps, 'onClosed'>): null {
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
-  useEffect(() => {
-    const restoreFocus = captureFocus();
-    return () => {
-      restoreFocus();
-      notifyClosed();
-    };
-  }, []);
+  useEffect(() => () => notifyClosed(), []);
 
   return null;
 }
@@ -35,7 +27,7 @@ export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
   return <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onPress} />;
 }
 
-/** The scrim, keyboard avoidance and focus handling that sheets and dialogs share. */
+/** What sheets and dialogs share. `Modal` moves screen reader focus in, and back on closing. */
 export function Overlay({
   title,
   isOpen,
@@ -44,6 +36,11 @@ export function Overlay({
   onShow,
   children,
 }: PropsWithChildren<OverlayProps>): ReactElement {
+  // A `KeyboardAvoidingView` does not notice a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   return (
     <Modal
       transparent
@@ -61,6 +58,7 @@ export function Overlay({
         <GestureHandlerRootView>
           <View
             className={`flex-1 bg-scrim ${isOpen ? '' : 'pointer-events-none'}`}
+            collapsable={false}
             onAccessibilityEscape={onClose}
           >
             <KeyboardAvoidingView behavior="padding" className="flex-1">

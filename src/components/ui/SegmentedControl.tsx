@@ -20,6 +20,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       className="flex-row flex-wrap rounded-[26px] bg-surfaceMuted p-1"

@@ -1,5 +1,5 @@
 import { use, useRef, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { ColorSchemeContext, usePalette } from '@/theme/ColorSchemeContext';
 import { textStyles } from '@/theme/tokens';
@@ -54,7 +54,10 @@ export function TextField({
         returnKeyType="done"
         keyboardAppearance={use(ColorSchemeContext)}
 
-        selectionColor={palette.primary}
+        // Android paints the highlight in exactly this color. iOS also uses it for the caret.
+        selectionColor={Platform.OS === 'android' ? palette.selection : palette.primary}
+        cursorColor={palette.primary}
+        selectionHandleColor={palette.primary}
         maxFontSizeMultiplier={textStyles.body.maxScale}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}

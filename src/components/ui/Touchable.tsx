@@ -1,7 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
-
-import { recordPressedView } from './screenReader';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   /** The name that a screen reader speaks. */
@@ -17,18 +15,12 @@ export function Touchable({
   className = '',
   ...pressableProps
 }: TouchableProps): ReactElement {
-  const viewRef = useRef<View>(null);
-
   return (
     <Pressable
-      ref={viewRef}
       role={role}
       aria-label={label}
       className={`active:opacity-60 ${className}`}
-      onPress={() => {
-        recordPressedView(viewRef.current);
-        onPress();
-      }}
+      onPress={() => onPress()}
       {...pressableProps}
     />
   );

@@ -8,7 +8,7 @@ import { durations, layout } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { announceMessage } from './screenReader';
+import { announceMessage } from './announceMessage';
 
 /** Keeps the toast above the docked Save button. */
 const OFFSET_ABOVE_TAB_BAR = 88;
@@ -43,6 +43,8 @@ export function ToastHost(): ReactElement {
     <Toaster
       position="bottom-center"
       visibleToasts={1}
+      // The iOS overlay is modal to VoiceOver, and would hide the app while a toast shows.
+      fullWindowOverlay={false}
       animation={ANIMATION}
       offset={bottom + layout.tabBarHeight + OFFSET_ABOVE_TAB_BAR}
     />

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { announceMessage } from '@/components/ui/announceMessage';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { playHaptic } from '@/components/ui/haptics';
@@ -26,7 +27,15 @@ export function PeriodPager({
   onStep,
   children,
 }: PropsWithChildren<PeriodPagerProps>): ReactElement {
+  const hasSteppedRef = useRef(false);
+
+  useEffect(() => {
+    if (hasSteppedRef.current) announceMessage(title);
+    hasSteppedRef.current = false;
+  }, [title]);
+
   function stepPeriod(step: -1 | 1): void {
+    hasSteppedRef.current = true;
     playHaptic('selection');
     onStep(step);
   }
@@ -52,7 +61,7 @@ export function PeriodPager({
           isDisabled={!hasPrevious}
           onPress={() => stepPeriod(-1)}
         />
-        <AppText role="heading" aria-live="polite" variant="heading" className="flex-1 text-center">
+        <AppText role="heading" variant="heading" className="flex-1 text-center">
           {title}
         </AppText>
         <IconButton

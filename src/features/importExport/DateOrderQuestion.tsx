@@ -33,7 +33,7 @@ export function DateOrderQuestion({
       <AppText color="textMuted" className="px-1">
         The dates in this file can be read both ways.
       </AppText>
-      <View role="radiogroup" aria-label="Date order">
+      <View collapsable={false} role="radiogroup" aria-label="Date order">
         <ListCard>
           {OPTIONS.map(({ order, description }) => {
             const title = formatDate(ambiguousDate[order], 'long');

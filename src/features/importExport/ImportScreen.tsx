@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { announceMessage } from '@/components/ui/announceMessage';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { BackHeader } from '@/components/ui/headers';
@@ -12,6 +13,8 @@ import { PreviewStep } from './PreviewStep';
 import { QuestionsStep } from './QuestionsStep';
 import { ResultStep } from './ResultStep';
 import { useImportFlow, type ImportFlow } from './useImportFlow';
+
+const PROGRESS_MESSAGE = 'Working on your file';
 
 function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
   const { step, errorMessage } = flow;
@@ -48,12 +51,14 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
 }
 
 function ProgressOverlay(): ReactElement {
+  useEffect(() => announceMessage(PROGRESS_MESSAGE), []);
+
   return (
     <View className="absolute inset-0 items-center justify-center">
       <View className="absolute inset-0 bg-background opacity-80" />
-      <Card aria-live="polite" className="items-center gap-3 px-8 py-6">
+      <Card className="items-center gap-3 px-8 py-6">
         <ActivityIndicator aria-label="Working" size="large" color={usePalette().primary} />
-        <AppText color="textMuted">Working on your file</AppText>
+        <AppText color="textMuted">{PROGRESS_MESSAGE}</AppText>
       </Card>
     </View>
   );

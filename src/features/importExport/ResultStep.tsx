@@ -5,7 +5,7 @@ import { FacesIllustration } from '@/components/FacesIllustration';
 import { Button } from '@/components/ui/Button';
 import { MessageView } from '@/components/ui/MessageView';
 import { ActionDock, ScrollContent } from '@/components/ui/Screen';
-import { announceMessage } from '@/components/ui/screenReader';
+import { announceMessage } from '@/components/ui/announceMessage';
 import type { ImportPreview } from '@/domain/import/planImport';
 import { getMonthKey } from '@/domain/month';
 
