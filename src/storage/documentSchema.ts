@@ -4,7 +4,7 @@ import { isDateKey, type DateKey } from '@/domain/dateKey';
 import { THEME_PREFERENCES } from '@/domain/journal';
 import { isMood, type Mood } from '@/domain/mood';
 
-/** A tuple, because Android cannot read a value over about 2 MiB and objects are 2.4 times larger. */
+/** A tuple, because Android cannot read a value over about 2 MiB and objects are far larger. */
 export type EntryRow = [
   date: DateKey,
   mood: Mood,
