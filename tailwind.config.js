@@ -15,6 +15,8 @@ module.exports = {
   content: ['./src/**/*.{ts,tsx}', './dev/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // React Native for Web has its own reset, and a phone has none.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -99,7 +99,7 @@ async function breakCalendar(page) {
   await page.evaluate(() => {
     // React logs the error that the boundary catches.
     console.error = () => undefined;
-    Date.prototype.getUTCDay = () => {
+    Date.parse = () => {
       throw new Error('Date failure');
     };
   });

@@ -1,6 +1,7 @@
 const lightPalette = {
   background: '#FAF8F3',
   surface: '#FFFFFF',
+  surfaceFaint: '#F9F7F2',
   surfaceMuted: '#F1EEE5',
   border: '#E4DFD2',
   outline: '#8F9184',
@@ -29,6 +30,7 @@ export type Palette = Record<ColorName, string>;
 const darkPalette: Palette = {
   background: '#111512',
   surface: '#1A201C',
+  surfaceFaint: '#1F2621',
   surfaceMuted: '#242C26',
   border: '#2C362F',
   outline: '#68746A',

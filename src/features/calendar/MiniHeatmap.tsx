@@ -28,7 +28,7 @@ function buildCellPaths(
     week.forEach((date, columnIndex) => {
       if (date === null) return;
       const mood = findEntry(entries, date)?.mood;
-      const emptyColor = date > today ? 'background' : 'surfaceMuted';
+      const emptyColor = date > today ? 'surfaceFaint' : 'surfaceMuted';
       const color = mood ? getMoodColorName(mood) : emptyColor;
       const cell = `M${columnIndex * CELL_PITCH} ${weekIndex * CELL_PITCH}${CELL_OUTLINE}`;
       paths.set(color, (paths.get(color) ?? '') + cell);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -27,15 +27,14 @@ export function PeriodPager({
   onStep,
   children,
 }: PropsWithChildren<PeriodPagerProps>): ReactElement {
-  const hasSteppedRef = useRef(false);
+  const [hasStepped, setHasStepped] = useState(false);
 
   useEffect(() => {
-    if (hasSteppedRef.current) announceMessage(title);
-    hasSteppedRef.current = false;
-  }, [title]);
+    if (hasStepped) announceMessage(title);
+  }, [hasStepped, title]);
 
   function stepPeriod(step: -1 | 1): void {
-    hasSteppedRef.current = true;
+    setHasStepped(true);
     playHaptic('selection');
     onStep(step);
   }
