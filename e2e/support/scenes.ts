@@ -1,3 +1,4 @@
+import { shiftDate } from '@/domain/dateKey';
 import { encodeJournal } from '@/storage/journalCodec';
 import { JOURNAL_KEY } from '@/storage/journalRepository';
 
@@ -95,6 +96,12 @@ async function holdImportInProgress(page) {
   await chooseFile(page, 'pixels.json');
 }
 
+async function carryInputOverMidnight(page) {
+  await getRadio(page, 'Good').click();
+  await page.clock.setFixedTime(`${shiftDate(TODAY, 1)}T00:01:00Z`);
+  for (const tab of ['Calendar', 'Today']) await openTab(page, tab);
+}
+
 async function breakCalendar(page) {
   await page.evaluate(() => {
     // React logs the error that the boundary catches.
@@ -123,6 +130,7 @@ const SCENES = {
         .then(() => rejectWrites(page))
         .then(() => pressButtons(page, 'Save')),
   ],
+  'today-after-midnight': [{}, carryInputOverMidnight],
   'today-ad': [{ query: 'ad=banner' }, (page) => page.getByText('Test ad').waitFor()],
   'today-max-content': [maxContent],
   'new-tag': [

@@ -57,7 +57,7 @@ export const EntryRow = memo(function EntryRow({ entry, sortedTags }: EntryRowPr
           </AppText>
         </View>
         {entry.note !== '' && (
-          <AppText variant="label" color="textMuted" numberOfLines={1}>
+          <AppText variant="label" color="textMuted" numberOfLines={2}>
             {entry.note}
           </AppText>
         )}

@@ -1,8 +1,14 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, type ReactElement } from 'react';
+import { use, type PropsWithChildren, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { TransitionGuard } from '@/components/ui/TransitionGuard';
 import { YearScreen } from '@/features/calendar/YearScreen';
 import { DayEditorScreen } from '@/features/checkIn/DayEditorScreen';
 import { ImportScreen } from '@/features/importExport/ImportScreen';
@@ -33,6 +39,16 @@ const NAVIGATION_THEMES = {
   dark: createNavigationTheme('dark'),
 };
 
+function StackScreenLayout({ children }: PropsWithChildren): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {children}
+      {isFocused && <TransitionGuard />}
+    </>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   const refreshToday = useRefreshToday();
   const isMotionReduced = useReducedMotion();
@@ -43,6 +59,7 @@ export function RootNavigator(): ReactElement {
       onStateChange={refreshToday}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

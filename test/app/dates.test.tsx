@@ -54,6 +54,33 @@ describe('rollover', () => {
     expect(getField('Note')).toHaveDisplayValue('Still awake');
   });
 
+  describe('with input from before midnight', () => {
+    async function carryInputOverMidnight() {
+      const { clock } = await renderApp({ time: BEFORE_MIDNIGHT });
+      await pressRadio('Good');
+      clock.timestamp = AFTER_MIDNIGHT;
+      await resumeApp();
+    }
+
+    test('says when the input was started', async () => {
+      await carryInputOverMidnight();
+      expect(screen.getByText(/^You started this on Sunday, January 24/)).toBeOnTheScreen();
+    });
+
+    test('"Clear it" empties the form', async () => {
+      await carryInputOverMidnight();
+      await pressButtons('Clear it');
+      expect(getButton('Save')).toBeDisabled();
+    });
+
+    test('does not show the notice for an edit made after saving', async () => {
+      await carryInputOverMidnight();
+      await pressButtons('Save');
+      await pressRadio('Bad');
+      expect(screen.queryByText(/^You started this/)).toBeNull();
+    });
+  });
+
   test('a save just after midnight stores and shows the new date', async () => {
     const { clock, storage } = await renderApp({ time: BEFORE_MIDNIGHT });
     await pressRadio('Good');

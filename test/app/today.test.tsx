@@ -74,6 +74,16 @@ describe('saving', () => {
     expect(getRadio('Good')).toBeChecked();
   });
 
+  test('a failed write removes the toast of an earlier save', async () => {
+    const { storage } = await renderApp();
+    await saveMood('Good');
+    storage.isRejectingWrites = true;
+
+    await saveMood('Bad');
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+
   test('a retry after a failed write saves and clears the error', async () => {
     const { storage } = await renderApp();
     storage.isRejectingWrites = true;

@@ -3,6 +3,8 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-na
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TransitionGuard } from './TransitionGuard';
+
 export interface OverlayProps {
   title: string;
   isOpen: boolean;
@@ -64,6 +66,7 @@ export function Overlay({
             <KeyboardAvoidingView behavior="padding" className="flex-1">
               {children}
             </KeyboardAvoidingView>
+            <TransitionGuard />
           </View>
         </GestureHandlerRootView>
       </SafeAreaProvider>

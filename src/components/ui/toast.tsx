@@ -37,6 +37,10 @@ export function showToast(message: string): void {
   });
 }
 
+export function dismissToast(): void {
+  toast.dismiss();
+}
+
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (

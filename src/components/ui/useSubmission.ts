@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { playHaptic } from './haptics';
+import { dismissToast } from './toast';
 
 interface Submission<Arguments extends unknown[]> {
   submit: (...args: Arguments) => void;
@@ -23,7 +24,11 @@ export function useSubmission<Arguments extends unknown[]>(
     const message = await action(...args).finally(() => {
       isPendingRef.current = false;
     });
-    if (message !== null) playHaptic('error');
+    if (message !== null) {
+      // The toast of an earlier success would cover and contradict the error.
+      dismissToast();
+      playHaptic('error');
+    }
     setErrorMessage(message);
   }
 

@@ -9,6 +9,8 @@ export function joinNotes(notes: readonly string[]): string {
     .join(' · ');
 }
 
+/** A cut that falls just after a separator also removes the separator. */
 export function shortenNote(note: string): string {
-  return truncateText(note, NOTE_MAX_LENGTH).trimEnd();
+  const shortenedNote = truncateText(note, NOTE_MAX_LENGTH);
+  return shortenedNote === note ? note : shortenedNote.trimEnd().replace(/ ·$/, '');
 }

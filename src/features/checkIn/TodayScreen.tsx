@@ -11,6 +11,7 @@ import { useDateFormatter, useRefreshToday, useToday } from '@/state/dateContext
 import { useServices } from '@/state/servicesContext';
 
 import { AdSlot } from './AdSlot';
+import { CarriedInputNotice } from './CarriedInputNotice';
 import { EntryFields } from './EntryFields';
 import { HeaderCircle } from './HeaderCircle';
 import { SaveButton } from './SaveButton';
@@ -57,6 +58,7 @@ export function TodayScreen(): ReactElement {
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <ScrollContent>
           <TodayHeader />
+          <CarriedInputNotice draftStore={draftStore} />
           <EntryFields draftStore={draftStore} />
           {/* Last in the scrolling content, so a late banner moves and covers no control. */}
           <AdSlot adBanner={adBanner} />

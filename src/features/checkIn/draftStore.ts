@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { DateKey } from '@/domain/dateKey';
 import { isNoteWithinLimit, normalizeNote, NOTE_MAX_LENGTH } from '@/domain/entries';
 import type { Entry, Tag } from '@/domain/journal';
 import type { Mood } from '@/domain/mood';
@@ -16,11 +17,15 @@ export interface DraftState {
   draft: Draft;
   /** What the journal holds for the form's date. */
   stored: Draft;
+  date: DateKey;
+  /** The form's date when the unsaved input began. */
+  inputDate: DateKey;
   setMood: (mood: Mood) => void;
   setNote: (text: string) => void;
   toggleTag: (tagId: string) => void;
+  discardInput: () => void;
   /** Follows a change of the journal or the date. Unsaved input is kept, less any deleted tag. */
-  syncWithJournal: (entry: Entry | undefined, tags: readonly Tag[]) => void;
+  syncWithJournal: (date: DateKey, entry: Entry | undefined, tags: readonly Tag[]) => void;
 }
 
 export type DraftStore = StoreApi<DraftState>;
@@ -36,20 +41,33 @@ export function hasUnsavedInput({ draft, stored }: DraftState): boolean {
   );
 }
 
+/** Returns the date on which the unsaved input began, when that is no longer the form's date. */
+export function getCarriedInputDate(state: DraftState): DateKey | null {
+  return state.inputDate !== state.date && hasUnsavedInput(state) ? state.inputDate : null;
+}
+
 export function canSaveDraft({ draft }: DraftState): boolean {
   return draft.mood !== null && isNoteWithinLimit(draft.note);
 }
 
 /** A store per form, so that each field subscribes to its own value and a keystroke renders one. */
-export function createDraftStore(initialEntry: Entry | undefined): DraftStore {
+export function createDraftStore(
+  initialDate: DateKey,
+  initialEntry: Entry | undefined,
+): DraftStore {
   return createStore((set, get) => {
     function updateDraft(changes: Partial<Draft>): void {
-      set({ draft: { ...get().draft, ...changes } });
+      const state = get();
+      const inputDate = hasUnsavedInput(state) ? state.inputDate : state.date;
+      set({ draft: { ...state.draft, ...changes }, inputDate });
     }
 
     return {
       draft: initialEntry ?? EMPTY_DRAFT,
       stored: initialEntry ?? EMPTY_DRAFT,
+      date: initialDate,
+      inputDate: initialDate,
+      discardInput: () => set({ draft: get().stored }),
       setMood: (mood) => updateDraft({ mood }),
       setNote: (text) => updateDraft({ note: limitEdit(get().draft.note, text, NOTE_MAX_LENGTH) }),
 
@@ -60,11 +78,11 @@ export function createDraftStore(initialEntry: Entry | undefined): DraftStore {
         });
       },
 
-      syncWithJournal: (entry, tags) => {
+      syncWithJournal: (date, entry, tags) => {
         const state = get();
         const stored = entry ?? EMPTY_DRAFT;
         const tagIds = state.draft.tagIds.filter((tagId) => tags.some((tag) => tag.id === tagId));
-        set({ stored, draft: hasUnsavedInput(state) ? { ...state.draft, tagIds } : stored });
+        set({ date, stored, draft: hasUnsavedInput(state) ? { ...state.draft, tagIds } : stored });
       },
     };
   });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { BackHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
+import { TransitionGuard } from '@/components/ui/TransitionGuard';
 import { usePalette } from '@/theme/ColorSchemeContext';
 
 import { ChooseFileStep } from './ChooseFileStep';
@@ -72,6 +73,7 @@ export function ImportScreen(): ReactElement {
       <BackHeader title="Import" />
       <View className="flex-1">
         <CurrentStep flow={flow} />
+        <TransitionGuard key={flow.step.name} />
         {flow.isWorking && <ProgressOverlay />}
       </View>
     </Screen>

@@ -46,38 +46,17 @@ function createNotice(
   return { icon, count, title: `${formatCount(count, noun)} ${outcome}`, description };
 }
 
-/** Returns everything that the import will add, merge, shorten, leave out or skip. */
+/** Returns everything that the import will skip, leave out, shorten, merge or add, losses first. */
 export function listPreviewNotices(preview: ImportPreview): PreviewNotice[] {
   const { newTagNames, omittedTagNames, skippedRows, unusedColumnNames } = preview;
 
   return [
     createNotice(
-      'pricetag-outline',
-      newTagNames.length,
-      'tag',
-      'added',
-      formatList([...newTagNames].sort(compareTagNames)),
-    ),
-    createNotice(
-      'git-merge-outline',
-      preview.mergedDayCount,
-      'day',
-      'merged',
-      'Several entries on one day become one, with their average mood and all their notes and tags.',
-    ),
-    createNotice(
-      'cut-outline',
-      preview.shortenedNoteCount,
-      'note',
-      'shortened',
-      `A note keeps its first ${NOTE_MAX_LENGTH} characters.`,
-    ),
-    createNotice(
-      'cut-outline',
-      preview.shortenedTagCount,
-      'tag name',
-      'shortened',
-      `A name keeps its first ${TAG_NAME_MAX_LENGTH} characters.`,
+      'alert-circle-outline',
+      skippedRows.length,
+      'row',
+      'skipped',
+      describeSkippedRows(skippedRows),
     ),
     createNotice(
       'remove-circle-outline',
@@ -94,11 +73,32 @@ export function listPreviewNotices(preview: ImportPreview): PreviewNotice[] {
       formatList(unusedColumnNames),
     ),
     createNotice(
-      'alert-circle-outline',
-      skippedRows.length,
-      'row',
-      'skipped',
-      describeSkippedRows(skippedRows),
+      'cut-outline',
+      preview.shortenedNoteCount,
+      'note',
+      'shortened',
+      `A note keeps its first ${NOTE_MAX_LENGTH} characters.`,
+    ),
+    createNotice(
+      'cut-outline',
+      preview.shortenedTagCount,
+      'tag name',
+      'shortened',
+      `A name keeps its first ${TAG_NAME_MAX_LENGTH} characters.`,
+    ),
+    createNotice(
+      'git-merge-outline',
+      preview.mergedDayCount,
+      'day',
+      'merged',
+      'Several entries on one day become one, with their average mood, their tags and their notes joined.',
+    ),
+    createNotice(
+      'pricetag-outline',
+      newTagNames.length,
+      'tag',
+      'added',
+      formatList([...newTagNames].sort(compareTagNames)),
     ),
   ].filter((notice) => notice.count > 0);
 }

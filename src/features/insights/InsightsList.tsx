@@ -20,7 +20,7 @@ import { UnrankedTagRow } from './UnrankedTagRow';
 import { WeekdaySection } from './WeekdaySection';
 
 const EVIDENCE_EXPLANATION =
-  'A clear pattern is a gap bigger than your usual ups and downs would explain. It shows what goes together, not what causes what.';
+  'A clear pattern is a gap bigger than your usual ups and downs would explain. It shows what goes together, not what causes what. Gaps are worked out before the averages are rounded.';
 
 interface ListItem {
   key: string;

@@ -7,16 +7,22 @@ import { TitleHeader } from '@/components/ui/headers';
 import { MessageView } from '@/components/ui/MessageView';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { MIN_ENTRIES_FOR_INSIGHTS } from '@/domain/statistics/insights';
+import { formatCount } from '@/domain/text';
 import { useTabJournal } from '@/state/journalContext';
 
 import { InsightsList } from './InsightsList';
 
-function EmptyInsights(): ReactElement {
+function EmptyInsights({ entryCount }: { entryCount: number }): ReactElement {
   const navigation = useNavigation();
 
   return (
     <ScrollContent>
-      <TitleHeader eyebrow="Your patterns" title="Insights" />
+      <TitleHeader
+        eyebrow={
+          entryCount === 0 ? 'Your patterns' : `${formatCount(entryCount, 'check-in')} so far`
+        }
+        title="Insights"
+      />
       <MessageView
         illustration={<FacesIllustration />}
         title="Patterns take a few days"
@@ -37,7 +43,7 @@ export function InsightsScreen(): ReactElement {
   return (
     <Screen>
       {entries.length < MIN_ENTRIES_FOR_INSIGHTS ? (
-        <EmptyInsights />
+        <EmptyInsights entryCount={entries.length} />
       ) : (
         <InsightsList entries={entries} tags={tags} />
       )}

@@ -18,6 +18,8 @@ export function TrendChart({ days }: { days: readonly TrendDay[] }): ReactElemen
   const [width, setWidth] = useState(0);
   const dotSize = Math.min(MAX_DOT_SIZE, MIN_DOT_SIZE + (0.5 * width) / days.length);
 
+  const areDotsOverlapping = dotSize * days.length > 2 * width;
+
   return (
     <View className="flex-row gap-2.5">
       <View className="flex-col-reverse justify-around">
@@ -48,6 +50,7 @@ export function TrendChart({ days }: { days: readonly TrendDay[] }): ReactElemen
                 d={buildDotsPath(days, mood, width)}
                 stroke={palette[getMoodColorName(mood)]}
                 strokeWidth={dotSize}
+                opacity={areDotsOverlapping ? 0.5 : 1}
               />
             ))}
             <Path
