@@ -8,7 +8,7 @@ import { useContentPadding } from './useContentPadding';
 export function Screen({ children }: PropsWithChildren): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View className="flex-1 overflow-hidden bg-background" style={{ paddingTop: top }}>
+    <View className="flex-1 bg-background" style={{ paddingTop: top }}>
       {children}
     </View>
   );

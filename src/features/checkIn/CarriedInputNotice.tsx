@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { useDateFormatter } from '@/state/dateContext';
 
 import { getCarriedInputDate, type DraftStore } from './draftStore';
@@ -19,11 +19,11 @@ export function CarriedInputNotice({
 
   if (inputDate === null) return null;
   return (
-    <View className="rounded-input bg-primarySoft px-4 pt-3">
+    <Card className="px-5 pt-4">
       <AppText variant="label">
         {`You started this on ${formatDate(inputDate, 'fullWithoutYear')}. Saving it now makes it today’s entry.`}
       </AppText>
       <Button variant="plain" label="Clear it" onPress={draftStore.getState().discardInput} />
-    </View>
+    </Card>
   );
 }

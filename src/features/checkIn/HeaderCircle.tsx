@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -22,18 +23,20 @@ export function HeaderCircle({ draftStore }: { draftStore: DraftStore }): ReactE
   }));
 
   return (
-    <Animated.View
-      style={[
-        {
-          position: 'absolute',
-          top: -0.7 * radius,
-          right: -0.6 * radius,
-          width: 2 * radius,
-          height: 2 * radius,
-          borderRadius: radius,
-        },
-        tintStyle,
-      ]}
-    />
+    <View className="absolute inset-0 overflow-hidden">
+      <Animated.View
+        style={[
+          {
+            position: 'absolute',
+            top: -0.7 * radius,
+            right: -0.6 * radius,
+            width: 2 * radius,
+            height: 2 * radius,
+            borderRadius: radius,
+          },
+          tintStyle,
+        ]}
+      />
+    </View>
   );
 }

@@ -1,14 +1,21 @@
 // Renders the SVG files in assets/source to the PNG files that the app configuration references.
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-import { chromium } from '@playwright/test';
-import { transform } from 'esbuild';
+import { chromium, type Page } from '@playwright/test';
 
-const PROJECT_ROOT = fileURLToPath(new URL('..', import.meta.url));
-const ASSETS_DIRECTORY = path.join(PROJECT_ROOT, 'assets');
+import { palettes, type Palette } from '@/theme/tokens';
+
+import { chromiumLaunchOptions } from '../e2e/support/chromium';
+
+interface IconImage {
+  fileName: string;
+  source: string;
+  size: number;
+  viewBox: string;
+  palette?: Partial<Palette>;
+  isOpaque?: boolean;
+  isCircular?: boolean;
+}
 
 const VIEW_BOXES = {
   square: '0 0 100 100',
@@ -30,7 +37,8 @@ const TINTED_PALETTE = {
   onMood: '#000000',
 };
 
-function listImages({ light, dark }) {
+function listImages(): IconImage[] {
+  const { light, dark } = palettes;
   const icon = { source: 'sunrise.svg', size: 1024, viewBox: VIEW_BOXES.square };
   // 108 dp at xxxhdpi, the largest size that prebuild generates.
   const adaptiveIcon = { source: 'sunrise.svg', size: 432, viewBox: VIEW_BOXES.adaptive };
@@ -55,47 +63,27 @@ function listImages({ light, dark }) {
   ];
 }
 
-/** Compiles the token file first, because Node 20 cannot import TypeScript. */
-async function loadPalettes() {
-  const source = await readFile(path.join(PROJECT_ROOT, 'src/theme/tokens.ts'), 'utf8');
-  const { code } = await transform(source, { loader: 'ts' });
-  const { palettes } = await import(`data:text/javascript,${encodeURIComponent(code)}`);
-  return palettes;
-}
-
-function findChromium() {
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map((directory) => path.join(directory, 'chromium'))
-    .find(existsSync);
-  if (!executablePath) throw new Error('No executable named "chromium" was found on PATH.');
-  return executablePath;
-}
-
-async function renderImage(page, image) {
+async function renderImage(page: Page, image: IconImage): Promise<void> {
   const { fileName, source, size, viewBox, palette = {}, isOpaque, isCircular } = image;
-  const svg = await readFile(path.join(ASSETS_DIRECTORY, 'source', source), 'utf8');
+  const svg = await readFile(`assets/source/${source}`, 'utf8');
+  const background = isOpaque ? palette.background : undefined;
   const colorRules = Object.entries(palette).map(([name, color]) => `.${name} { color: ${color} }`);
 
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(`
     <style>
-      body { margin: 0; background: ${isOpaque ? palette.background : 'none'} }
+      body { margin: 0; background: ${background ?? 'none'} }
       svg { display: block; border-radius: ${isCircular ? '50%' : '0'} }
       ${colorRules.join('\n')}
     </style>
     ${svg.replace(/viewBox="[^"]*"/, `viewBox="${viewBox}"`)}`);
-  await page.screenshot({ path: path.join(ASSETS_DIRECTORY, fileName), omitBackground: !isOpaque });
+  await page.screenshot({ path: `assets/${fileName}`, omitBackground: !isOpaque });
 }
 
-const images = listImages(await loadPalettes());
-const browser = await chromium.launch({
-  executablePath: findChromium(),
-  args: ['--disable-background-networking'],
-});
+const browser = await chromium.launch(chromiumLaunchOptions);
 try {
   const page = await browser.newPage();
-  for (const image of images) {
+  for (const image of listImages()) {
     await renderImage(page, image);
     console.log(`assets/${image.fileName}`);
   }
