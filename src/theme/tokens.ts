@@ -90,4 +90,4 @@ export const layout = { screenPadding: 16, contentMaxWidth: 560, tabBarHeight: 6
 export const durations = { short: 140, medium: 220, long: 340 };
 
 /** The circle behind Today's header: `primary` while idle, then the chosen mood's color. */
-export const headerCircleOpacity = { idle: 0.08, tinted: 0.2 };
+export const headerCircleOpacity = { idle: 0.08, tinted: 0.16 };
