@@ -10,6 +10,20 @@ export const NOTE_MAX_LENGTH = 80;
 
 export type EntryInput = Pick<Entry, 'date' | 'mood' | 'note' | 'tagIds'>;
 
+/** What the user enters for a day. `mood` is null in a form until a face is chosen. */
+export interface EntryContent extends Pick<Entry, 'note' | 'tagIds'> {
+  readonly mood: Mood | null;
+}
+
+export function hasSameContent(first: EntryContent, second: EntryContent): boolean {
+  return (
+    first.mood === second.mood &&
+    first.note === second.note &&
+    first.tagIds.length === second.tagIds.length &&
+    first.tagIds.every((tagId) => second.tagIds.includes(tagId))
+  );
+}
+
 export function normalizeNote(note: string): string {
   return toSingleLine(note).trim();
 }

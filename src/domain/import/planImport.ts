@@ -1,4 +1,5 @@
 import type { DateKey } from '../dateKey';
+import { hasSameContent } from '../entries';
 import type { Entry, Journal, Tag } from '../journal';
 import { countEntriesByTag } from '../tags';
 import type { SkippedRow } from './importErrors';
@@ -42,15 +43,6 @@ export interface ImportPreview {
 export interface ImportPlan {
   readonly journal: Journal;
   readonly preview: ImportPreview;
-}
-
-function hasSameContent(first: Entry, second: Entry): boolean {
-  return (
-    first.mood === second.mood &&
-    first.note === second.note &&
-    first.tagIds.length === second.tagIds.length &&
-    first.tagIds.every((tagId) => second.tagIds.includes(tagId))
-  );
 }
 
 function hasSameTimestamps(first: Entry, second: Entry): boolean {

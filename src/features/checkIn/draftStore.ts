@@ -1,22 +1,22 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DateKey } from '@/domain/dateKey';
-import { isNoteWithinLimit, normalizeNote, NOTE_MAX_LENGTH } from '@/domain/entries';
+import {
+  hasSameContent,
+  isNoteWithinLimit,
+  normalizeNote,
+  NOTE_MAX_LENGTH,
+  type EntryContent,
+} from '@/domain/entries';
 import type { Entry, Tag } from '@/domain/journal';
 import type { Mood } from '@/domain/mood';
 import { limitEdit } from '@/domain/text';
 
-interface Draft {
-  mood: Mood | null;
-  note: string;
-  tagIds: readonly string[];
-}
-
 export interface DraftState {
   /** What the form shows. */
-  draft: Draft;
+  draft: EntryContent;
   /** What the journal holds for the form's date. */
-  stored: Draft;
+  stored: EntryContent;
   date: DateKey;
   /** The form's date when the unsaved input began. */
   inputDate: DateKey;
@@ -30,14 +30,12 @@ export interface DraftState {
 
 export type DraftStore = StoreApi<DraftState>;
 
-const EMPTY_DRAFT: Draft = { mood: null, note: '', tagIds: [] };
+const EMPTY_DRAFT: EntryContent = { mood: null, note: '', tagIds: [] };
 
 export function hasUnsavedInput({ draft, stored }: DraftState): boolean {
-  return (
-    draft.mood !== stored.mood ||
-    normalizeNote(draft.note) !== normalizeNote(stored.note) ||
-    draft.tagIds.length !== stored.tagIds.length ||
-    draft.tagIds.some((tagId) => !stored.tagIds.includes(tagId))
+  return !hasSameContent(
+    { ...draft, note: normalizeNote(draft.note) },
+    { ...stored, note: normalizeNote(stored.note) },
   );
 }
 
@@ -56,7 +54,7 @@ export function createDraftStore(
   initialEntry: Entry | undefined,
 ): DraftStore {
   return createStore((set, get) => {
-    function updateDraft(changes: Partial<Draft>): void {
+    function updateDraft(changes: Partial<EntryContent>): void {
       const state = get();
       const inputDate = hasUnsavedInput(state) ? state.inputDate : state.date;
       set({ draft: { ...state.draft, ...changes }, inputDate });
