@@ -26,16 +26,20 @@ export function DateProvider({ children }: PropsWithChildren): ReactElement {
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
     // Midnight is a minute boundary in every time zone, also on a day when the clocks change.
-    function refreshEveryMinute(): void {
-      store.getState().refreshToday();
+    function scheduleRefresh(): void {
       clearTimeout(timeoutId);
       const delay = millisecondsInMinute - (services.clock.getTimestamp() % millisecondsInMinute);
-      timeoutId = setTimeout(refreshEveryMinute, delay);
+      timeoutId = setTimeout(refreshAndReschedule, delay);
     }
 
-    refreshEveryMinute();
+    function refreshAndReschedule(): void {
+      store.getState().refreshToday();
+      scheduleRefresh();
+    }
+
+    scheduleRefresh();
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') refreshEveryMinute();
+      if (appState === 'active') refreshAndReschedule();
     });
     return () => {
       clearTimeout(timeoutId);

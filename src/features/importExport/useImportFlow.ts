@@ -11,6 +11,7 @@ import {
   type ImportSource,
 } from '@/domain/import/importSource';
 import { planImport, type ImportOptions, type ImportPreview } from '@/domain/import/planImport';
+import { useRefreshToday } from '@/state/dateContext';
 import { useJournalStore } from '@/state/journalContext';
 import { useServices } from '@/state/servicesContext';
 import { readImportFile } from '@/storage/importFile';
@@ -47,6 +48,7 @@ function waitForNextFrame(): Promise<void> {
 /** Only `confirmImport` writes, so leaving at any earlier step changes nothing. */
 export function useImportFlow(): ImportFlow {
   const { fileAccess, clock, idGenerator } = useServices();
+  const refreshToday = useRefreshToday();
   const journalStore = useJournalStore();
   const [step, setStep] = useState<ImportStep>({ name: 'choose' });
   const [isWorking, setIsWorking] = useState(false);
@@ -63,7 +65,7 @@ export function useImportFlow(): ImportFlow {
   function getOptions({ replaceExistingDays }: ImportRequest): ImportOptions {
     return {
       replaceExistingDays,
-      today: clock.getToday(),
+      today: refreshToday(),
       timestamp: clock.getTimestamp(),
       generateId: idGenerator.generateId,
     };
