@@ -155,6 +155,7 @@ const SCENES = {
   'year-3650': [createGenerated(3650), pressInTab('Calendar', 'Year view', 'Previous year')],
   insights: [sample, pressInTab('Insights')],
   'insights-empty': [{}, pressInTab('Insights')],
+  'insights-2': [createGenerated(2), pressInTab('Insights')],
   'insights-3': [createGenerated(3), pressInTab('Insights')],
   'insights-14': [createGenerated(14), pressInTab('Insights')],
   'insights-3650': [createGenerated(3650), clickInInsights((page) => getRadio(page, 'Year'))],

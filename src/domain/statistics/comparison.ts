@@ -4,7 +4,7 @@ import { roundRatio } from './rounding';
 /** Each side needs this many days before the two are compared. */
 export const MIN_DAYS_PER_SIDE = 3;
 const MIN_DAYS_PER_SIDE_FOR_EVIDENCE = 7;
-/** In standard errors. About 5% of journals with 35 unrelated tags pass it with any of them. */
+/** In standard errors. Fewer than 5% of journals with 35 unrelated tags pass it with any of them. */
 const EVIDENCE_THRESHOLD = 3.3;
 
 /** The averages and `diff` are rounded to one decimal, and are 0 while their side has no days. */

@@ -60,7 +60,7 @@ export function TodayScreen(): ReactElement {
           <TodayHeader />
           <CarriedInputNotice draftStore={draftStore} />
           <EntryFields draftStore={draftStore} />
-          {/* Last in the scrolling content, so a late banner moves and covers no control. */}
+          {/* Last in the scrolling content, so a late banner does not move or cover a control. */}
           <AdSlot adBanner={adBanner} />
         </ScrollContent>
         <ActionDock>

@@ -24,12 +24,10 @@ const RANGE_LABELS: Record<TrendRange, string> = { 30: '30 days', 90: '90 days',
 
 function describeTrend({ days, summary }: Trend): string {
   const averages = days.map((day) => day.trailingAverage).filter((average) => average !== null);
-  const [first, last, lowest, highest] = [
-    averages[0],
-    averages.at(-1),
-    Math.min(...averages),
-    Math.max(...averages),
-  ].map((average) => formatAverage(average ?? 0)) as [string, string, string, string];
+  const first = formatAverage(averages[0] ?? 0);
+  const last = formatAverage(averages.at(-1) ?? 0);
+  const lowest = formatAverage(Math.min(...averages));
+  const highest = formatAverage(Math.max(...averages));
 
   return `Over the last ${days.length} days, with ${formatEntryCount(summary.count)}, the 7-day average went from ${first} to ${last}, with a low of ${lowest} and a high of ${highest}.`;
 }
